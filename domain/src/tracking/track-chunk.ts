@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idSchema } from '../ids';
+
+export const TRACK_CHUNK_MAX_LENGTH = 2_000;
+
+/** The runner's state as of the last point. */
+export const runnerTelemetrySchema = z.object({
+  /** Distance over the whole run, so that a viewer needs no history to show it. */
+  distanceM: z.number(),
+  batteryPercent: z.number().nullable(),
+  /** `finished` means that the runner has stopped tracking. */
+  activity: z.enum(['moving', 'standing', 'finished']),
+});
+export type RunnerTelemetry = z.infer<typeof runnerTelemetrySchema>;
+
+/** `runs/{run}/trackPoints/{userId}_{launchId}_{sequence}`: up to two minutes of one runner's points. */
+export const trackChunkSchema = runnerTelemetrySchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  startAt: z.number(),
+  endAt: z.number(),
+  /** The output of `encodeTrackPoints`. */
+  points: z.string(),
+});
+export type TrackChunk = z.infer<typeof trackChunkSchema>;

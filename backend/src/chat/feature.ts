@@ -1,0 +1,3 @@
+import type { BackendFeature } from '../platform/feature';
+
+export const chatFeature: BackendFeature = {}; // SLOT

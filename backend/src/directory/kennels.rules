@@ -1,0 +1,3 @@
+match /kennels/{kennelId} {
+  allow read: if true;
+}

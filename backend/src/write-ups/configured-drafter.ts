@@ -1,0 +1,5 @@
+import type { WriteUpDrafter } from './drafter';
+
+export function createConfiguredDrafter(): WriteUpDrafter | null {
+  return null; // SLOT
+}

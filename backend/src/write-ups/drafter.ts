@@ -1,0 +1,3 @@
+export interface WriteUpDrafter {
+  draftWriteUp(request: { notes: string; houseStyle: string }): Promise<string>; // SLOT
+}

@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@packhorn/domain/constants';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
+import { flushOutboxWithin } from '../outbox/background-flush';
+import { getServices } from '../services';
+
+/** Android gives a location task about 15 s. */
+const UPLOAD_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Something that needs fixes with the screen locked. Location updates run while any consumer is active. */
+export interface FixConsumer {
+  isActive(): boolean;
+  /** Runs synchronously and possibly before the sign-in is restored; must write what it keeps to disk. */
+  handleFixes(fixes: Fix[]): void;
+  /** Network work that follows each batch, once the sign-in is restored and within the task's timeout. */
+  syncInBackground?(): Promise<void>;
+}
+
+const consumers: FixConsumer[] = [];
+const listActiveConsumers = () => consumers.filter((consumer) => consumer.isActive());
+
+async function handleFixes(fixes: Fix[]): Promise<void> {
+  listActiveConsumers().forEach((consumer) => consumer.handleFixes(fixes));
+  await flushOutboxWithin(UPLOAD_TIMEOUT_MS, () =>
+    listActiveConsumers().map((consumer) => consumer.syncInBackground?.()),
+  );
+  if (listActiveConsumers().length === 0) await getServices().location.backgroundUpdates.stop();
+}
+
+export function registerFixConsumers(newConsumers: FixConsumer[]): void {
+  consumers.push(...newConsumers);
+  getServices().location.backgroundUpdates.setHandler(handleFixes);
+}
+
+/** Starts or stops location updates to match the consumers. Call it in the foreground after one changes. */
+export async function syncBackgroundLocation(): Promise<void> {
+  const { backgroundUpdates } = getServices().location;
+  await (listActiveConsumers().length > 0 ? backgroundUpdates.start() : backgroundUpdates.stop());
+}

@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import { parseIntactJson } from './file-store';
+import { files } from './files';
+
+const FORMAT_VERSION = 1;
+
+export interface StoredValue<T> {
+  get(): T;
+  set(value: T): void;
+  subscribe(onChange: () => void): () => void;
+}
+
+/**
+ * A small value that survives a restart. It is written twice, so one copy is intact wherever a kill lands.
+ * `schema` must keep accepting every shape that was ever stored.
+ */
+export function createStoredValue<T>(name: string, schema: z.ZodType<T>, initialValue: T): StoredValue<T> {
+  const fileNames = [`${name}.json`, `${name}.copy.json`];
+  const fileSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+  let store: StoreApi<{ value: T }> | undefined;
+
+  function readValue(): T {
+    const stored = fileNames.map((fileName) => parseIntactJson(files.read(fileName))).find(Boolean);
+    return stored ? schema.parse(fileSchema.parse(stored).value) : initialValue;
+  }
+
+  const getStore = () => (store ??= createStore(() => ({ value: readValue() })));
+
+  return {
+    get: () => getStore().getState().value,
+    set(value) {
+      const text = JSON.stringify({ version: FORMAT_VERSION, value });
+      fileNames.forEach((fileName) => files.write(fileName, text));
+      getStore().setState({ value });
+    },
+    subscribe: (onChange) => getStore().subscribe(onChange),
+  };
+}
+
+export function useStoredValue<T>(storedValue: StoredValue<T>): T {
+  return useSyncExternalStore(storedValue.subscribe, storedValue.get);
+}

@@ -1,0 +1,1 @@
+export { ReturnAfterSignIn as default } from '@/features/sign-in/ReturnAfterSignIn';

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function HistoryScreen() {
+  return (
+    <Screen title="History" isTab>
+      {null}
+    </Screen>
+  ); // SLOT
+}

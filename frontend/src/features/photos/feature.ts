@@ -1,0 +1,3 @@
+import type { AppFeature } from '@/platform/feature';
+
+export const photosFeature: AppFeature = {}; // SLOT

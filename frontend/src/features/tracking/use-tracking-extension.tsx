@@ -1,0 +1,5 @@
+import type { PackContext, PackExtension } from '../pack/pack-extension';
+
+export function useTrackingExtension(_context: PackContext): PackExtension {
+  return {}; // SLOT
+}

@@ -1,0 +1,49 @@
+import { createGoogleMapRenderer } from '@/components/map/google/create-renderer';
+import { authPersistence } from '@/platform/firebase/auth-persistence';
+import { createFirebaseClient } from '@/platform/firebase/create-client';
+import { deviceLocation } from '@/platform/location/device-location';
+import { deviceNetwork } from '@/platform/network/device-network';
+import { requireSettings } from '@/platform/require-settings';
+import type { AppServices, IdentityProvider } from '@/platform/services';
+
+function listIdentityProviders(): IdentityProvider[] {
+  const providers: IdentityProvider[] = [
+    {
+      id: 'apple.com',
+      authorizationEndpoint: 'https://appleid.apple.com/auth/authorize',
+      clientId: process.env.EXPO_PUBLIC_APPLE_CLIENT_ID ?? '',
+    },
+    {
+      id: 'google.com',
+      authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+      clientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID ?? '',
+    },
+  ];
+  return providers.filter((provider) => provider.clientId !== '');
+}
+
+export function createProductionServices(): AppServices {
+  // Expo inlines a variable only where it is written out in full.
+  const settings = requireSettings({
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_URL: process.env.EXPO_PUBLIC_URL,
+    EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+  });
+  return {
+    settings: {
+      publicUrl: settings.EXPO_PUBLIC_URL,
+      contactEmail: settings.EXPO_PUBLIC_CONTACT_EMAIL,
+      identityProviders: listIdentityProviders(),
+      sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    },
+    firebase: createFirebaseClient(
+      { apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY, projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
+      authPersistence,
+    ),
+    MapRenderer: createGoogleMapRenderer(),
+    location: deviceLocation,
+    network: deviceNetwork,
+    notifier: null,
+  };
+}

@@ -1,0 +1,6 @@
+import { createHash, randomFillSync } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
+export const getRandomValues = randomFillSync;
+export const digestStringAsync = async (algorithm, text) => createHash(algorithm).update(text).digest('hex');

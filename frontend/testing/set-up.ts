@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));
+jest.mock('expo-secure-store', () => require('./fakes/expo-secure-store'));
+jest.mock('expo-location', () => require('./fakes/expo-location'));
+jest.mock('expo-task-manager', () => require('./fakes/expo-task-manager'));
+jest.mock('expo-notifications', () => require('./fakes/expo-notifications'));
+jest.mock('react-native-maps', () => require('./fakes/react-native-maps'));
+jest.mock('expo-crypto', () => require('./fakes/expo-crypto'));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: false }),
+  addNetworkStateListener: jest.fn(),
+}));

@@ -1,0 +1,12 @@
+import { deviceNetwork } from '@/platform/network/device-network';
+import type { NetworkMonitor } from '@/platform/network/network-monitor';
+import { isSimulatedOffline } from './dev-settings';
+
+export const devNetwork: NetworkMonitor = {
+  isConnected: async () => !isSimulatedOffline.get() && deviceNetwork.isConnected(),
+  subscribe(onChange) {
+    const notify = () => void devNetwork.isConnected().then(onChange);
+    deviceNetwork.subscribe(notify);
+    isSimulatedOffline.subscribe(notify);
+  },
+};

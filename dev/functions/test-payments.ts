@@ -1,0 +1,5 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+export function createTestPayments(_db: Firestore) {
+  return null; // SLOT
+}

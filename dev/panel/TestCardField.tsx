@@ -1,0 +1,3 @@
+export function TestCardField() {
+  return null; // SLOT
+}

@@ -1,0 +1,72 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { OFFLINE_VARIABLES, SetupError } from './environment';
+
+const START_TIMEOUT_MS = 300_000;
+const STOP_TIMEOUT_MS = 10_000;
+const POLL_INTERVAL_MS = 200;
+const LOG_EXCERPT_LENGTH = 3_000;
+
+interface ProcessOptions {
+  cwd: string;
+  logFile: string;
+  variables?: Record<string, string>;
+}
+
+export interface ManagedProcess {
+  waitForOutput(text: string): Promise<void>;
+  waitForSuccess(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Starts a process in its own group, logging to `logFile`. It is interrupted when this process exits. */
+export function startProcess(
+  command: string,
+  args: string[],
+  { cwd, logFile, variables }: ProcessOptions,
+): ManagedProcess {
+  const log = openSync(logFile, 'w');
+  const env = { ...process.env, ...OFFLINE_VARIABLES, ...variables };
+  const child = spawn(command, args, { cwd, env, detached: true, stdio: ['ignore', log, log] });
+  closeSync(log);
+
+  const exit = once(child, 'exit');
+  const hasExited = () => child.exitCode !== null || child.signalCode !== null;
+  const readLog = () => readFileSync(logFile, 'utf8');
+  const createFailure = (problem: string) =>
+    new SetupError(
+      `"${command} ${args[0]}" ${problem}. End of ${logFile}:\n${readLog().slice(-LOG_EXCERPT_LENGTH)}`,
+    );
+  const signalGroup = (signal: NodeJS.Signals) => {
+    if (child.pid && !hasExited()) process.kill(-child.pid, signal);
+  };
+  const interrupt = () => signalGroup('SIGINT');
+  process.once('exit', interrupt);
+  child.once('exit', () => process.off('exit', interrupt));
+
+  return {
+    async waitForOutput(text) {
+      const deadline = Date.now() + START_TIMEOUT_MS;
+      while (!readLog().includes(text)) {
+        if (hasExited() || Date.now() > deadline) throw createFailure('did not start');
+        await sleep(POLL_INTERVAL_MS);
+      }
+    },
+    async waitForSuccess() {
+      await exit;
+      if (child.exitCode !== 0) throw createFailure(`exited with code ${child.exitCode}`);
+    },
+    async stop() {
+      interrupt();
+      // A second interrupt makes the Firebase CLI kill its emulators without waiting for running Functions.
+      const timers = [
+        setTimeout(interrupt, STOP_TIMEOUT_MS / 2),
+        setTimeout(signalGroup, STOP_TIMEOUT_MS, 'SIGKILL'),
+      ];
+      await exit;
+      timers.forEach(clearTimeout);
+    },
+  };
+}

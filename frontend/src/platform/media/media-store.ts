@@ -1,0 +1,15 @@
+import type { MediaVariant } from '@packhorn/domain/photos/media-path';
+
+export interface MediaFile {
+  runId: string;
+  photoId: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface MediaStore {
+  /** Resolves to the file's key. Repeating the call returns the same key. */
+  put(file: MediaFile): Promise<string>;
+  url(key: string, variant: MediaVariant): string;
+  /** Deletes the bytes, and the photo document that refers to them. */
+  delete(key: string): Promise<void>;
+}

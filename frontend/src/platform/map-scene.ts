@@ -15,6 +15,8 @@ export interface ScenePin<Appearance> {
   anchor?: { x: number; y: number };
   opacity?: number;
   zIndex?: number;
+  /** How long the pin takes to reach a new `position`. By default it jumps there. */
+  glideDurationMs?: number;
 }
 
 export interface SceneLine {

@@ -7,6 +7,9 @@ import type { CameraPosition, MapRenderer, MapTheme, Viewport } from '@/platform
 import { mapPalette, space } from '@/theme';
 import type { MapLayer } from './map-layer';
 
+/** The strip along the map's bottom edge that holds Google's logo and the credit. Nothing may cover it. */
+export const MAP_CREDIT_HEIGHT = 34;
+
 const MAX_FIT_ZOOM = 17;
 const DEFAULT_PADDING = { x: space.huge, y: space.huge };
 

@@ -36,6 +36,7 @@ export function createMapLayer<Appearance extends object>({
       anchor: pin.anchor ?? CENTER_ANCHOR,
       opacity: pin.opacity ?? 1,
       zIndex: pin.zIndex ?? 0,
+      glideDurationMs: pin.glideDurationMs ?? 0,
       appearanceKey: JSON.stringify(pin.appearance),
       content: PinView ? <PinView {...pin.appearance} /> : <></>,
       onPress: onPinPress && (() => onPinPress(pin)),

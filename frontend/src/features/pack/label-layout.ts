@@ -1,0 +1,97 @@
+import type { PixelPoint, PixelSize } from '@packhorn/domain/geo/mercator';
+
+export const LABEL_HEIGHT_PX = 20;
+export const LABEL_PADDING_PX = 6;
+export const MAX_LABEL_COUNT = 24;
+
+/** In order of preference. */
+const LABEL_SIDES = ['top', 'bottom', 'right', 'left'] as const;
+export type LabelSide = (typeof LABEL_SIDES)[number];
+
+export interface Rectangle extends PixelPoint, PixelSize {}
+
+export interface LabelRequest {
+  id: string;
+  /** The dot's centre in the map's pixels. */
+  center: PixelPoint;
+  dotSize: number;
+  labelWidth: number;
+  /** An essential label may cover a dot when no side is free. It never covers another label. */
+  isEssential: boolean;
+}
+
+function estimateCharacterWidth(character: string): number {
+  if (/[ .,:;'!·fijlrtI]/.test(character)) return 4.5;
+  if (/[mwMW]|[^\u0020-\u052f]/.test(character)) return 12.5;
+  return character === character.toLowerCase() ? 7.4 : 9;
+}
+
+/** An upper estimate for the `tag` text style, because a native marker needs its size before it is drawn. */
+export function estimateTextWidth(text: string): number {
+  return Math.ceil([...text].reduce((width, character) => width + estimateCharacterWidth(character), 0));
+}
+
+export function getDotRectangle({ center, dotSize }: Pick<LabelRequest, 'center' | 'dotSize'>): Rectangle {
+  return { x: center.x - dotSize / 2, y: center.y - dotSize / 2, width: dotSize, height: dotSize };
+}
+
+export function getLabelRectangle({ center, dotSize, labelWidth }: LabelRequest, side: LabelSide): Rectangle {
+  const size = { width: labelWidth, height: LABEL_HEIGHT_PX };
+  switch (side) {
+    case 'top':
+      return { x: center.x - labelWidth / 2, y: center.y - dotSize / 2 - LABEL_HEIGHT_PX, ...size };
+    case 'bottom':
+      return { x: center.x - labelWidth / 2, y: center.y + dotSize / 2, ...size };
+    case 'right':
+      return { x: center.x + dotSize / 2, y: center.y - LABEL_HEIGHT_PX / 2, ...size };
+    case 'left':
+      return { x: center.x - dotSize / 2 - labelWidth, y: center.y - LABEL_HEIGHT_PX / 2, ...size };
+  }
+}
+
+/** Rectangles that only touch, to within rounding, do not overlap. */
+export function hasOverlap(a: Rectangle, b: Rectangle): boolean {
+  const overlapX = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const overlapY = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  return overlapX > 0.5 && overlapY > 0.5;
+}
+
+function isInside({ x, y, width, height }: Rectangle, mapSize: PixelSize): boolean {
+  return x >= 0 && y >= 0 && x + width <= mapSize.width && y + height <= mapSize.height;
+}
+
+/** Places labels greedily in the order of `requests`. A label with no free side has no entry. */
+export function placeLabels(requests: readonly LabelRequest[], mapSize: PixelSize): Map<string, LabelSide> {
+  const sidesById = new Map<string, LabelSide>();
+  const dots = requests.map(getDotRectangle);
+  const labels: Rectangle[] = [];
+
+  for (const request of requests) {
+    if (labels.length === MAX_LABEL_COUNT) break;
+    const candidates = LABEL_SIDES.map((side) => ({ side, area: getLabelRectangle(request, side) })).filter(
+      ({ area }) => isInside(area, mapSize) && !labels.some((label) => hasOverlap(area, label)),
+    );
+    const freeCandidate = candidates.find(({ area }) => !dots.some((dot) => hasOverlap(area, dot)));
+    const placement = freeCandidate ?? (request.isEssential ? candidates[0] : undefined);
+    if (!placement) continue;
+    sidesById.set(request.id, placement.side);
+    labels.push(placement.area);
+  }
+  return sidesById;
+}
+
+/** The size of a pin that holds a dot and its label, and the anchor that puts the dot on the position. */
+export function getPinGeometry(
+  dotSize: number,
+  label: { side: LabelSide; width: number } | null,
+): { size: PixelSize; anchor: PixelPoint } {
+  if (!label) return { size: { width: dotSize, height: dotSize }, anchor: { x: 0.5, y: 0.5 } };
+  if (label.side === 'top' || label.side === 'bottom') {
+    const size = { width: Math.max(dotSize, label.width), height: dotSize + LABEL_HEIGHT_PX };
+    const fraction = dotSize / 2 / size.height;
+    return { size, anchor: { x: 0.5, y: label.side === 'bottom' ? fraction : 1 - fraction } };
+  }
+  const size = { width: dotSize + label.width, height: Math.max(dotSize, LABEL_HEIGHT_PX) };
+  const fraction = dotSize / 2 / size.width;
+  return { size, anchor: { x: label.side === 'right' ? fraction : 1 - fraction, y: 0.5 } };
+}

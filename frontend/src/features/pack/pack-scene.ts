@@ -1,0 +1,149 @@
+import { SECOND_MS } from '@packhorn/domain/constants';
+import { containsPosition } from '@packhorn/domain/geo/bounds';
+import type { Position } from '@packhorn/domain/geo/position';
+import { formatAge } from '@packhorn/domain/time/format';
+import { findFrontRunner, isStale, type Runner } from '@packhorn/domain/tracking/pack-state';
+import { createViewportProjection } from '@/components/map/viewport-projection';
+import { getUserColor } from '@/components/user-color';
+import type { Scene, SceneLine, ScenePin, Viewport } from '@/platform/map-scene';
+import { palette } from '@/theme';
+import {
+  estimateTextWidth,
+  getPinGeometry,
+  LABEL_PADDING_PX,
+  type LabelSide,
+  placeLabels,
+} from './label-layout';
+import { DOT_SIZES_PX, type RunnerAppearance, type RunnerKind } from './runner-appearance';
+
+export const FADED_OPACITY = 0.6;
+/** Each tail is two native polylines, and more than this many only hide the streets. */
+export const MAX_TAIL_COUNT = 40;
+
+const MAX_NAME_WIDTH_PX = 124;
+const TAIL_WIDTH_PX = 3;
+const GLIDE_DURATION_MS = 2 * SECOND_MS;
+/** The user's own dot gets a fix every second. */
+const OWN_GLIDE_DURATION_MS = SECOND_MS;
+/** Runners are drawn above marks and photos. */
+const BASE_Z_INDEX = 20;
+const PRIORITIES = { finished: 0, runner: 1, stale: 2, frontRunner: 3, hare: 4, own: 5, selected: 6 };
+
+export interface PackSceneOptions {
+  runners: readonly Runner[];
+  start: Position | null;
+  now: number;
+  /** Without one, collisions are unknown and every name is shown. */
+  viewport: Viewport | null;
+  ownUserId?: string;
+  selectedRunnerId?: string | null;
+  /** False for a caller that interpolates positions itself, such as a replay. */
+  isGliding?: boolean;
+}
+
+interface Dot {
+  runner: Runner;
+  kind: RunnerKind;
+  color: string;
+  name: string;
+  note: string | null;
+  labelWidth: number;
+  isFrontRunner: boolean;
+  priority: number;
+}
+
+function getKind(runner: Runner, isOwn: boolean, isFrontRunner: boolean): RunnerKind {
+  if (isOwn) return 'own';
+  if (runner.isHare) return 'hare';
+  return isFrontRunner ? 'frontRunner' : 'runner';
+}
+
+function getNote(runner: Runner, now: number): string | null {
+  if (runner.activity === 'finished') return 'in';
+  return isStale(runner, now) ? formatAge(now - runner.position.t) : null;
+}
+
+function getPriority(runner: Runner, kind: RunnerKind, { now, selectedRunnerId }: PackSceneOptions): number {
+  if (runner.id === selectedRunnerId) return PRIORITIES.selected;
+  if (kind !== 'runner') return PRIORITIES[kind];
+  if (runner.activity === 'finished') return PRIORITIES.finished;
+  return isStale(runner, now) ? PRIORITIES.stale : PRIORITIES.runner;
+}
+
+function createDot(runner: Runner, isFrontRunner: boolean, options: PackSceneOptions): Dot {
+  const isOwn = runner.id === options.ownUserId;
+  const kind = getKind(runner, isOwn, isFrontRunner);
+  const name = isOwn ? 'You' : runner.hashName;
+  const note = getNote(runner, options.now);
+  const nameWidth = Math.min(MAX_NAME_WIDTH_PX, estimateTextWidth(name));
+  return {
+    runner,
+    kind,
+    color: isOwn ? palette.information : getUserColor(runner.id),
+    name,
+    note,
+    labelWidth: nameWidth + (note ? estimateTextWidth(` · ${note}`) : 0) + 2 * LABEL_PADDING_PX,
+    isFrontRunner,
+    priority: getPriority(runner, kind, options),
+  };
+}
+
+function placeDotLabels(dots: Dot[], viewport: Viewport | null): Map<string, LabelSide> {
+  if (!viewport) return new Map(dots.map(({ runner }) => [runner.id, 'top']));
+  const { size, toPixel } = createViewportProjection(viewport);
+  const requests = dots.map(({ runner, kind, labelWidth, priority }) => ({
+    id: runner.id,
+    center: toPixel(runner.position),
+    dotSize: DOT_SIZES_PX[kind],
+    labelWidth,
+    isEssential: priority === PRIORITIES.selected,
+  }));
+  return placeLabels(requests, size);
+}
+
+function describeDot({ runner, name, note, isFrontRunner }: Dot): string {
+  const state = runner.activity === 'finished' ? note : note && `last seen ${note} ago`;
+  return [name, runner.isHare && 'hare', isFrontRunner && 'front runner', state].filter(Boolean).join(', ');
+}
+
+function createPin(dot: Dot, side: LabelSide | undefined, isGliding: boolean): ScenePin<RunnerAppearance> {
+  const { runner, kind, color, name, note, isFrontRunner, priority } = dot;
+  const label = side ? { name, note, side, width: dot.labelWidth } : null;
+  const glideDurationMs = kind === 'own' ? OWN_GLIDE_DURATION_MS : GLIDE_DURATION_MS;
+  return {
+    id: runner.id,
+    position: runner.position,
+    accessibilityLabel: describeDot(dot),
+    appearance: { kind, color, isFrontRunner, isSelected: priority === PRIORITIES.selected, label },
+    ...getPinGeometry(DOT_SIZES_PX[kind], label),
+    opacity: note ? FADED_OPACITY : 1,
+    zIndex: BASE_Z_INDEX + priority,
+    glideDurationMs: isGliding ? glideDurationMs : 0,
+  };
+}
+
+function createTail({ runner, color }: Dot): SceneLine {
+  return { id: runner.id, path: runner.tail, color, width: TAIL_WIDTH_PX };
+}
+
+export function buildPackScene(
+  options: PackSceneOptions,
+): Required<Omit<Scene<RunnerAppearance>, 'circles'>> {
+  const { runners, start, now, viewport, isGliding = true } = options;
+  const frontRunner = start && runners.length > 1 ? findFrontRunner(runners, start, now) : null;
+  const dots = runners.map((runner) => createDot(runner, runner === frontRunner, options));
+
+  // Ties are broken by id, so that the same names win from one update to the next.
+  const visibleDots = dots
+    .filter(({ runner }) => !viewport || containsPosition(viewport.bounds, runner.position))
+    .sort((a, b) => b.priority - a.priority || (a.runner.id < b.runner.id ? -1 : 1));
+  const labelSides = placeDotLabels(visibleDots, viewport);
+
+  return {
+    pins: dots.map((dot) => createPin(dot, labelSides.get(dot.runner.id), isGliding)),
+    lines: visibleDots
+      .filter(({ runner, note }) => !note && runner.tail.length > 1)
+      .slice(0, MAX_TAIL_COUNT)
+      .map(createTail),
+  };
+}

@@ -1,0 +1,22 @@
+import type { LabelSide } from './label-layout';
+
+export type RunnerKind = 'own' | 'hare' | 'frontRunner' | 'runner';
+
+export const DOT_SIZES_PX: Record<RunnerKind, number> = { own: 32, hare: 32, frontRunner: 28, runner: 20 };
+
+export interface RunnerLabel {
+  name: string;
+  /** The age of a stale position, or "in" once the runner has stopped tracking. */
+  note: string | null;
+  side: LabelSide;
+  width: number;
+}
+
+export interface RunnerAppearance {
+  kind: RunnerKind;
+  color: string;
+  /** Also true for a hare or the user, who keep their own shapes. */
+  isFrontRunner: boolean;
+  isSelected: boolean;
+  label: RunnerLabel | null;
+}

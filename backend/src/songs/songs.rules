@@ -1,0 +1,7 @@
+match /songs/{songId} {
+  allow read: if isSignedIn();
+}
+
+match /runs/{runId}/songState/{stateId} {
+  allow read: if isSignedIn();
+}

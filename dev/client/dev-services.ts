@@ -1,4 +1,5 @@
 import { authPersistence } from '@/platform/firebase/auth-persistence';
+import { createHttpMediaStore } from '@/platform/media/http-media-store';
 import type { AppServices } from '@/platform/services';
 import { createEmulatorClient } from '../emulator-client';
 import { createDevMapRenderer } from '../map/create-renderer';
@@ -20,6 +21,7 @@ export function createDevServices(): AppServices {
       ],
     },
     firebase,
+    mediaStore: createHttpMediaStore(devAddresses.urls.hosting, firebase.auth),
     MapRenderer: createDevMapRenderer(),
     location: createDevLocation(),
     network: devNetwork,

@@ -3,8 +3,11 @@ function isSignedIn() {
   return request.auth != null && !('tvRunId' in request.auth.token);
 }
 
+// An ID token outlives its deleted account by up to an hour, and must not write in that time.
 function isUser(userId) {
-  return isSignedIn() && request.auth.uid == userId;
+  return isSignedIn()
+    && request.auth.uid == userId
+    && (request.method in ['get', 'list'] || !exists(/databases/$(database)/documents/accountDeletions/$(userId)));
 }
 
 function getNow() {

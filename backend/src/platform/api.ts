@@ -16,6 +16,7 @@ export interface RequestContext extends BackendContext {
 
 export interface EndpointHandler {
   name: string;
+  allowsDeletedAccount?: boolean;
   handle(input: unknown, context: RequestContext): Promise<unknown>;
 }
 
@@ -49,14 +50,25 @@ function getCaller({ auth }: CallableRequest): Caller {
   };
 }
 
+/** An ID token outlives its deleted account by up to an hour. */
+export async function requireActiveAccount(
+  { db }: BackendContext,
+  { userId }: Pick<Caller, 'userId'>,
+): Promise<void> {
+  const deletion = await db.doc(`accountDeletions/${userId}`).get();
+  if (deletion.exists) throw new HttpsError('unauthenticated', 'This account has been deleted.');
+}
+
 /** One callable serves every endpoint, so a rarely used endpoint still finds a warm instance. */
 export function createApiFunction(handlers: EndpointHandler[], getContext: () => BackendContext) {
   const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
-  return onCall({ memory: '512MiB' }, (request) => {
+  return onCall({ memory: '512MiB' }, async (request) => {
     const caller = getCaller(request);
     const { name, input } = parseInput(envelopeSchema, request.data);
     const handler = handlersByName.get(name);
     if (!handler) throw new HttpsError('unimplemented', `Unknown endpoint "${name}".`);
-    return handler.handle(input, { ...getContext(), caller, now: Date.now() });
+    const context = getContext();
+    if (!handler.allowsDeletedAccount) await requireActiveAccount(context, caller);
+    return handler.handle(input, { ...context, caller, now: Date.now() });
   });
 }

@@ -2,6 +2,7 @@ import type { Notifier } from '@packhorn/domain/notification';
 import type { MapRenderer } from './map-scene';
 import type { FirebaseClient } from './firebase/client';
 import type { LocationService } from './location/location-service';
+import type { MediaStore } from './media/media-store';
 import type { NetworkMonitor } from './network/network-monitor';
 
 export interface IdentityProvider {
@@ -24,6 +25,7 @@ export interface AppServices {
   firebase: FirebaseClient;
   MapRenderer: MapRenderer;
   location: LocationService;
+  mediaStore: MediaStore;
   network: NetworkMonitor;
   notifier: Pick<Notifier, 'register'> | null;
 }

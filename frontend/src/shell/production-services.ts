@@ -2,6 +2,7 @@ import { createGoogleMapRenderer } from '@/components/map/google/create-renderer
 import { authPersistence } from '@/platform/firebase/auth-persistence';
 import { createFirebaseClient } from '@/platform/firebase/create-client';
 import { deviceLocation } from '@/platform/location/device-location';
+import { createHttpMediaStore } from '@/platform/media/http-media-store';
 import { deviceNetwork } from '@/platform/network/device-network';
 import { requireSettings } from '@/platform/require-settings';
 import type { AppServices, IdentityProvider } from '@/platform/services';
@@ -30,6 +31,10 @@ export function createProductionServices(): AppServices {
     EXPO_PUBLIC_URL: process.env.EXPO_PUBLIC_URL,
     EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
   });
+  const firebase = createFirebaseClient(
+    { apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY, projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
+    authPersistence,
+  );
   return {
     settings: {
       publicUrl: settings.EXPO_PUBLIC_URL,
@@ -37,10 +42,8 @@ export function createProductionServices(): AppServices {
       identityProviders: listIdentityProviders(),
       sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     },
-    firebase: createFirebaseClient(
-      { apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY, projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
-      authPersistence,
-    ),
+    firebase,
+    mediaStore: createHttpMediaStore(settings.EXPO_PUBLIC_URL, firebase.auth),
     MapRenderer: createGoogleMapRenderer(),
     location: deviceLocation,
     network: deviceNetwork,

@@ -5,10 +5,10 @@ import { isOnline } from '../network/connection';
 import { getServices } from '../services';
 import { useSession } from '../session';
 import { files } from '../storage/files';
-import { LaneSender } from './lane-sender';
+import { LaneSender, type LaneSnapshot } from './lane-sender';
 import type { OutboxLane } from './outbox-lane';
 
-const NO_PAYLOADS: never[] = [];
+const EMPTY_SNAPSHOT: LaneSnapshot<never> = { pending: [], refused: [] };
 
 const registeredLanes: OutboxLane<unknown>[] = [];
 const sendersByKey = new Map<string, LaneSender<unknown>>();
@@ -42,12 +42,16 @@ export async function flushOutbox(): Promise<void> {
   await Promise.all(listSenders(useSession.getState().userId).map((sender) => sender.flush()));
 }
 
-/** The signed-in user's payloads that the server has not acknowledged yet, oldest first. */
-export function usePendingPayloads<T>(lane: OutboxLane<T>): T[] {
+export function useLaneSnapshot<T>(lane: OutboxLane<T>): LaneSnapshot<T> {
   const userId = useSession((session) => session.userId);
   return useSyncExternalStore(useOutboxRevision.subscribe, () =>
-    userId ? getLaneSender(lane, userId).getSnapshot().pending : NO_PAYLOADS,
+    userId ? getLaneSender(lane, userId).getSnapshot() : EMPTY_SNAPSHOT,
   );
+}
+
+/** The signed-in user's payloads that the server has not acknowledged yet, oldest first. */
+export function usePendingPayloads<T>(lane: OutboxLane<T>): T[] {
+  return useLaneSnapshot(lane).pending;
 }
 
 export interface RefusedRecord {

@@ -1,16 +1,47 @@
 import 'leaflet/dist/leaflet.css';
+import type { PixelSize } from '@packhorn/domain/geo/mercator';
 import { map as createMap, type Map as LeafletMap } from 'leaflet';
-import { useCallback, useEffect, useEffectEvent, useReducer, useState } from 'react';
-import type { MapRendererProps } from '@/platform/map-scene';
+import { type CSSProperties, useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { createZoomGestureHandlers } from '@/components/map/zoom-gestures';
+import type { CameraPosition, MapRendererProps } from '@/platform/map-scene';
 import { mapPalette } from '@/theme';
 import { BaseLayer } from './base-layer';
 import { fetchMapData, type MapData } from './map-data';
 import { CircleOverlay, LineOverlay, PinOverlay } from './overlays';
 
+const CREDIT = '© OpenStreetMap contributors · GeoNames · Natural Earth';
+const CREDIT_STYLE: CSSProperties = {
+  position: 'absolute',
+  right: 0,
+  bottom: 0,
+  padding: '1px 5px',
+  font: '9px sans-serif',
+};
+
+function moveCamera(map: LeafletMap, { center, zoom, glideDurationMs = 0 }: CameraPosition): void {
+  const isAnimated = glideDurationMs > 0 && zoom === map.getZoom();
+  if (isAnimated) map.panTo(center, { duration: glideDurationMs / 1_000 });
+  else map.setView(center, zoom, { animate: false });
+}
+
+/** Leaflet cannot rotate, so a map with a heading is a larger square that CSS turns. */
+function getContainerLayout({ width, height }: PixelSize, headingDeg: number | undefined): CSSProperties {
+  if (headingDeg === undefined) return { width, height };
+  const side = Math.ceil(Math.hypot(width, height));
+  return {
+    width: side,
+    height: side,
+    left: (width - side) / 2,
+    top: (height - side) / 2,
+    rotate: `${-headingDeg}deg`,
+  };
+}
+
 function MapContent({ map, ...props }: MapRendererProps & { map: LeafletMap }) {
   const { camera, size, theme } = props;
+  const hasHeading = camera.headingDeg !== undefined;
   const [baseData, setBaseData] = useState<MapData['base'] | null>(null);
-  const [, repositionOverlays] = useReducer((count: number) => count + 1, 0);
+  const [centerLng, setCenterLng] = useState(Math.round(camera.center.lng));
 
   const handlePress = useEffectEvent(props.onPress);
   const handleUserPan = useEffectEvent(props.onUserPan);
@@ -21,28 +52,36 @@ function MapContent({ map, ...props }: MapRendererProps & { map: LeafletMap }) {
     map.on('moveend', () => {
       const { lat, lng } = map.getCenter().wrap();
       handleCameraIdle({ center: { lat, lng }, zoom: map.getZoom() });
-      repositionOverlays();
+      setCenterLng(Math.round(map.getCenter().lng));
     });
     void fetchMapData('base').then(setBaseData);
   }, [map]);
 
-  useEffect(() => void map.invalidateSize(), [map, size]);
-  useEffect(() => void map.setView(camera.center, camera.zoom, { animate: false }), [map, camera]);
+  useEffect(() => void map.invalidateSize(), [map, size, hasHeading]);
+  useEffect(() => moveCamera(map, camera), [map, camera]);
   useEffect(() => {
     const layer = baseData && new BaseLayer(baseData, theme).addTo(map);
     return () => void layer?.remove();
   }, [map, baseData, theme]);
 
+  const overlayProps = { map, centerLng };
+  const orderKey = props.lines.map((line) => line.id).join();
   return (
     <>
       {props.circles.map((circle) => (
-        <CircleOverlay key={circle.id} map={map} circle={circle} />
+        <CircleOverlay key={circle.id} {...overlayProps} circle={circle} />
       ))}
       {props.lines.map((line) => (
-        <LineOverlay key={line.id} map={map} line={line} />
+        <LineOverlay key={line.id} {...overlayProps} line={line} orderKey={orderKey} />
       ))}
       {props.pins.map((pin) => (
-        <PinOverlay key={pin.id} map={map} pin={pin} />
+        <PinOverlay
+          key={pin.id}
+          {...overlayProps}
+          pin={pin}
+          headingDeg={camera.headingDeg ?? 0}
+          onPinPress={props.onPinPress}
+        />
       ))}
     </>
   );
@@ -51,32 +90,41 @@ function MapContent({ map, ...props }: MapRendererProps & { map: LeafletMap }) {
 /** A map renderer that needs no key and no network. */
 export function OfflineMap(props: MapRendererProps) {
   const [map, setMap] = useState<LeafletMap | null>(null);
-  const [initialCamera] = useState(props.camera);
+  const [{ center, zoom }] = useState(props.camera);
   const attachMap = useCallback(
     (element: HTMLDivElement) => {
-      const options = {
+      const leafletMap = createMap(element, {
+        center,
+        zoom,
+        attributionControl: false,
         zoomControl: false,
         zoomSnap: 0,
         zoomAnimation: false,
         fadeAnimation: false,
         keyboard: false,
         maxZoom: 19,
-      };
-      const leafletMap = createMap(element, { ...options, ...initialCamera });
-      leafletMap.attributionControl.setPrefix(false);
+      });
       setMap(leafletMap);
       return () => void leafletMap.remove();
     },
-    [initialCamera],
+    [center, zoom],
   );
 
-  const style = { ...props.size, zIndex: 0, fontSize: 9, background: mapPalette[props.theme].water };
+  const colors = mapPalette[props.theme];
   return (
     <>
       <div
         ref={attachMap}
-        style={{ ...style, position: 'absolute', pointerEvents: props.isInteractive ? 'auto' : 'none' }}
+        {...createZoomGestureHandlers(props.onUserPan)}
+        style={{
+          ...getContainerLayout(props.size, props.camera.headingDeg),
+          position: 'absolute',
+          zIndex: 0,
+          background: colors.water,
+          pointerEvents: props.isInteractive ? 'auto' : 'none',
+        }}
       />
+      <div style={{ ...CREDIT_STYLE, color: colors.label, background: colors.land }}>{CREDIT}</div>
       {map && <MapContent {...props} map={map} />}
     </>
   );

@@ -14,7 +14,7 @@ export class BaseLayer extends GridLayer {
     private readonly data: MapData['base'],
     private readonly theme: MapTheme,
   ) {
-    super({ attribution: '© OpenStreetMap contributors · GeoNames · Natural Earth' });
+    super();
   }
 
   protected override createTile(tile: Coords): HTMLElement {

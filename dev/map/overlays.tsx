@@ -1,5 +1,4 @@
 import type { Position } from '@packhorn/domain/geo/position';
-import { wrapLongitude } from '@packhorn/domain/geo/sphere';
 import {
   circle as createCircle,
   divIcon,
@@ -7,35 +6,50 @@ import {
   marker as createMarker,
   polyline,
 } from 'leaflet';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { PinContent } from '@/components/map/PinContent';
-import type { RenderedPin, SceneCircle, SceneLine } from '@/platform/map-scene';
+import { arePinPropsEqual } from '@/components/map/scene-equality';
+import { useGlide } from '@/components/map/use-glide';
+import type { MarkerProps, SceneCircle, SceneLine } from '@/platform/map-scene';
 
-/** Leaflet draws an overlay once, so it is moved to the copy of the world that is on screen. */
-function toNearestCopy(map: LeafletMap, { lat, lng }: Position): Position {
-  const centerLng = map.getCenter().lng;
-  return { lat, lng: lng + 360 * Math.round((centerLng + wrapLongitude(lng - centerLng) - lng) / 360) };
+interface OverlayProps {
+  map: LeafletMap;
+  /** The unwrapped longitude near the map's centre. */
+  centerLng: number;
 }
 
-export function PinOverlay({ map, pin }: { map: LeafletMap; pin: RenderedPin }) {
+/** Leaflet draws an overlay once, so it is moved to the copy of the world that is on screen. */
+function toNearestCopy({ lat, lng }: Position, centerLng: number): Position {
+  return { lat, lng: lng + 360 * Math.round((centerLng - lng) / 360) };
+}
+
+export const PinOverlay = memo(function PinOverlay({
+  map,
+  centerLng,
+  headingDeg,
+  pin,
+  onPinPress,
+}: OverlayProps & MarkerProps & { headingDeg: number }) {
   const [{ element, marker }] = useState(() => {
     const html = document.createElement('div');
     const icon = divIcon({ html, className: '', iconSize: [0, 0] });
     return { element: html, marker: createMarker(pin.position, { icon, keyboard: false }) };
   });
-  const { lat, lng } = toNearestCopy(map, pin.position);
+  const { lat, lng } = useGlide(pin, (step) => marker.setLatLng(toNearestCopy(step, centerLng)));
 
   useEffect(() => {
     // A marker with a click listener keeps the click from reaching the map.
     marker.on('click', () => {}).addTo(map);
     return () => void marker.off('click').remove();
   }, [map, marker]);
-  // Leaflet adds a marker's y coordinate to its z-index offset.
+  useEffect(() => void marker.setLatLng({ lat, lng }), [marker, lat, lng]);
   useEffect(
-    () => void marker.setLatLng({ lat, lng }).setZIndexOffset(pin.zIndex * 10_000),
-    [marker, lat, lng, pin.zIndex],
+    () => void marker.setLatLng(toNearestCopy(marker.getLatLng(), centerLng)),
+    [marker, lat, lng, centerLng],
   );
+  // Leaflet adds a marker's y coordinate to its z-index offset.
+  useEffect(() => void marker.setZIndexOffset(pin.zIndex * 10_000), [marker, pin.zIndex]);
 
   return createPortal(
     <div
@@ -43,11 +57,13 @@ export function PinOverlay({ map, pin }: { map: LeafletMap; pin: RenderedPin }) 
       aria-label={pin.accessibilityLabel}
       data-testid={pin.id}
       data-position={`${pin.position.lat},${pin.position.lng}`}
-      onClick={pin.onPress}
+      onClick={() => onPinPress(pin.id)}
       style={{
         position: 'absolute',
         left: -pin.anchor.x * pin.size.width,
         top: -pin.anchor.y * pin.size.height,
+        rotate: `${headingDeg}deg`,
+        transformOrigin: `${pin.anchor.x * 100}% ${pin.anchor.y * 100}%`,
         opacity: pin.opacity,
         pointerEvents: pin.onPress ? 'auto' : 'none',
       }}
@@ -56,9 +72,15 @@ export function PinOverlay({ map, pin }: { map: LeafletMap; pin: RenderedPin }) 
     </div>,
     element,
   );
+}, arePinPropsEqual);
+
+interface LineOverlayProps extends OverlayProps {
+  line: SceneLine;
+  /** Changes whenever the list of lines does, so that all of them are stacked again in order. */
+  orderKey: string;
 }
 
-export function LineOverlay({ map, line }: { map: LeafletMap; line: SceneLine }) {
+export function LineOverlay({ map, centerLng, line, orderKey }: LineOverlayProps) {
   const [layer] = useState(() => polyline([], { interactive: false }));
   const { path, color, width, isDashed } = line;
   useEffect(() => {
@@ -66,18 +88,20 @@ export function LineOverlay({ map, line }: { map: LeafletMap; line: SceneLine })
     return () => void layer.remove();
   }, [map, layer]);
   useEffect(() => {
-    layer.setLatLngs(path.map((position) => toNearestCopy(map, position)));
+    layer.setLatLngs(path.map((position) => toNearestCopy(position, centerLng)));
     layer.setStyle({ color, weight: width, dashArray: isDashed ? [width, width * 2] : [] });
-  }, [map, layer, path, color, width, isDashed]);
+  }, [centerLng, layer, path, color, width, isDashed]);
+  useEffect(() => void layer.bringToFront(), [layer, orderKey]);
   return null;
 }
 
-export function CircleOverlay({ map, circle }: { map: LeafletMap; circle: SceneCircle }) {
+export function CircleOverlay({ map, centerLng, circle }: OverlayProps & { circle: SceneCircle }) {
   const { radiusM, strokeColor, fillColor } = circle;
-  const { lat, lng } = toNearestCopy(map, circle.center);
+  const { lat, lng } = toNearestCopy(circle.center, centerLng);
   useEffect(() => {
     const style = { color: strokeColor, weight: 1, fill: Boolean(fillColor), fillColor, fillOpacity: 1 };
-    const layer = createCircle({ lat, lng }, { ...style, radius: radiusM, interactive: false }).addTo(map);
+    const layer = createCircle({ lat, lng }, { ...style, radius: radiusM, interactive: false });
+    layer.addTo(map).bringToBack();
     return () => void layer.remove();
   }, [map, lat, lng, radiusM, strokeColor, fillColor]);
   return null;

@@ -15,7 +15,7 @@ export interface ScenePin<Appearance> {
   anchor?: { x: number; y: number };
   opacity?: number;
   zIndex?: number;
-  /** How long the pin takes to reach a new `position`. By default it jumps there. */
+  /** How long the pin takes to reach a new `position`. A pin that is first drawn without it always jumps. */
   glideDurationMs?: number;
 }
 
@@ -44,7 +44,14 @@ export interface Scene<Appearance> {
 
 export type MapTheme = 'day' | 'night';
 
-export interface CameraPosition {
+export interface CameraOptions {
+  /** The bearing that points up, for a map that is not interactive. North by default. */
+  headingDeg?: number;
+  /** How long the camera takes to get there, for one that follows a pin. */
+  glideDurationMs?: number;
+}
+
+export interface CameraPosition extends CameraOptions {
   center: Position;
   zoom: number;
 }
@@ -70,8 +77,15 @@ export interface MapRendererProps {
   theme: MapTheme;
   isInteractive: boolean;
   onPress(position: Position): void;
+  /** Keeps its identity, so that an unchanged marker need not render again. */
+  onPinPress(pinId: string): void;
+  /** The user began to drag or zoom the map. */
   onUserPan(): void;
   onCameraIdle(camera: CameraPosition): void;
+}
+
+export interface MarkerProps extends Pick<MapRendererProps, 'onPinPress'> {
+  pin: RenderedPin;
 }
 
 export type MapRenderer = ComponentType<MapRendererProps>;

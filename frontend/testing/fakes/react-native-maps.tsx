@@ -8,23 +8,44 @@ function checkCoordinate(coordinate) {
   if (!isValid) throw new Error(`Invalid coordinate: ${JSON.stringify(coordinate)}`);
 }
 
+/** The imperative calls that reached the native map. `setCoordinates` receives the marker's test id first. */
+export const mapCommands = { animateCamera: jest.fn(), setCamera: jest.fn(), setCoordinates: jest.fn() };
+
 export default function MapView({ ref, ...props }) {
   checkCoordinate(props.initialCamera.center);
   const camera = useRef(props.initialCamera);
   const onMapReady = useRef(props.onMapReady);
-  useImperativeHandle(ref, () => ({
-    getCamera: async () => camera.current,
-    animateCamera(nextCamera) {
+  useImperativeHandle(ref, () => {
+    function moveCamera(nextCamera) {
       checkCoordinate(nextCamera.center);
+      if (!Number.isFinite(nextCamera.zoom)) throw new Error(`Invalid zoom: ${nextCamera.zoom}`);
       camera.current = nextCamera;
-    },
-  }));
+    }
+    return {
+      getCamera: async () => camera.current,
+      animateCamera(nextCamera, { duration }) {
+        moveCamera(nextCamera);
+        // The library replaces a duration of 0 with its default.
+        mapCommands.animateCamera(nextCamera, duration || 500);
+      },
+      setCamera(nextCamera) {
+        moveCamera(nextCamera);
+        mapCommands.setCamera(nextCamera);
+      },
+    };
+  });
   useEffect(() => onMapReady.current?.(), []);
   return <View testID="native-map" {...props} />;
 }
 
-export function Marker(props) {
+export function Marker({ ref, ...props }) {
   checkCoordinate(props.coordinate);
+  useImperativeHandle(ref, () => ({
+    setCoordinates(coordinate) {
+      checkCoordinate(coordinate);
+      mapCommands.setCoordinates(props.testID, coordinate);
+    },
+  }));
   return <View {...props} />;
 }
 

@@ -1,11 +1,20 @@
 import type { Bounds } from '@packhorn/domain/geo/bounds';
 import { fitBounds, getVisibleBounds, type PixelSize } from '@packhorn/domain/geo/mercator';
 import type { Position } from '@packhorn/domain/geo/position';
-import { createContext, createElement, use, useState } from 'react';
+import { createContext, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import type { CameraPosition, MapRenderer, MapTheme, Viewport } from '@/platform/map-scene';
+import type {
+  CameraOptions,
+  CameraPosition,
+  MapRenderer,
+  RenderedPin,
+  MapTheme,
+  Viewport,
+} from '@/platform/map-scene';
 import { mapPalette, space } from '@/theme';
+import { useIsMotionReduced } from '../ui/use-is-motion-reduced';
 import type { MapLayer } from './map-layer';
+import { ViewportRefContext } from './use-glide';
 
 /** The strip along the map's bottom edge that holds Google's logo and the credit. Nothing may cover it. */
 export const MAP_CREDIT_HEIGHT = 34;
@@ -13,8 +22,13 @@ export const MAP_CREDIT_HEIGHT = 34;
 const MAX_FIT_ZOOM = 17;
 const DEFAULT_PADDING = { x: space.huge, y: space.huge };
 
-export type MapCamera =
-  CameraPosition | { bounds: Bounds; padding?: { x: number; y: number }; maxZoom?: number };
+interface BoundsCamera extends CameraOptions {
+  bounds: Bounds;
+  padding?: { x: number; y: number };
+  maxZoom?: number;
+}
+
+export type MapCamera = CameraPosition | BoundsCamera;
 
 export const MapRendererContext = createContext<MapRenderer | null>(null);
 
@@ -25,6 +39,7 @@ interface Props {
   theme?: MapTheme;
   isInteractive?: boolean;
   onPress?: (position: Position) => void;
+  /** The user began to drag or zoom the map. */
   onUserPan?: () => void;
   /** Called after the first layout and after every camera movement. */
   onViewportChange?: (viewport: Viewport) => void;
@@ -32,48 +47,74 @@ interface Props {
   testID?: string;
 }
 
-function resolveCamera(camera: MapCamera, { width, height }: PixelSize): CameraPosition {
-  if (!('bounds' in camera)) return camera;
-  const padding = camera.padding ?? DEFAULT_PADDING;
+function fitCamera(camera: BoundsCamera, { width, height }: PixelSize): CameraPosition {
+  const { bounds, padding = DEFAULT_PADDING, maxZoom = MAX_FIT_ZOOM, ...options } = camera;
   const innerSize = {
     width: Math.max(width / 4, width - 2 * padding.x),
     height: Math.max(height / 4, height - 2 * padding.y),
   };
-  return fitBounds(camera.bounds, innerSize, camera.maxZoom ?? MAX_FIT_ZOOM);
+  return { ...options, ...fitBounds(bounds, innerSize, maxZoom) };
+}
+
+function resolveCamera(camera: MapCamera, size: PixelSize): CameraPosition {
+  const position = 'bounds' in camera ? fitCamera(camera, size) : camera;
+  return useIsMotionReduced.getState() ? { ...position, glideDurationMs: 0 } : position;
+}
+
+function usePinPressHandler(pins: RenderedPin[]): (pinId: string) => void {
+  const pinsRef = useRef(pins);
+  useLayoutEffect(() => {
+    pinsRef.current = pins;
+  });
+  return useCallback((pinId) => pinsRef.current.find((pin) => pin.id === pinId)?.onPress?.(), []);
 }
 
 function SizedMap({
+  Renderer,
   layers,
   camera,
   size,
   theme = 'day',
   isInteractive = true,
   ...handlers
-}: Props & { size: PixelSize }) {
-  const renderer = use(MapRendererContext);
-  if (!renderer) throw new Error('SceneMap requires a MapRendererContext provider.');
-
+}: Props & { Renderer: MapRenderer; size: PixelSize }) {
   // Resolved once per camera object, so that a resize does not undo the user's panning.
   const [resolved, setResolved] = useState(() => ({ camera, position: resolveCamera(camera, size) }));
   if (resolved.camera !== camera) setResolved({ camera, position: resolveCamera(camera, size) });
 
-  return createElement(renderer, {
-    pins: layers.flatMap((layer) => layer.pins),
-    lines: layers.flatMap((layer) => layer.lines),
-    circles: layers.flatMap((layer) => layer.circles),
-    camera: resolved.position,
-    size,
-    theme,
-    isInteractive,
-    onPress: (position) => handlers.onPress?.(position),
-    onUserPan: () => handlers.onUserPan?.(),
-    onCameraIdle: ({ center, zoom }) =>
-      handlers.onViewportChange?.({ center, zoom, bounds: getVisibleBounds(center, zoom, size) }),
-  });
+  const pins = layers.flatMap((layer) => layer.pins);
+  const handlePinPress = usePinPressHandler(pins);
+  const viewportRef = useRef<Viewport | null>(null);
+
+  function handleCameraIdle({ center, zoom }: CameraPosition): void {
+    const bounds = getVisibleBounds(center, zoom, size);
+    viewportRef.current = { center, zoom, bounds, headingDeg: camera.headingDeg };
+    handlers.onViewportChange?.(viewportRef.current);
+  }
+
+  return (
+    <ViewportRefContext value={viewportRef}>
+      <Renderer
+        pins={pins}
+        lines={layers.flatMap((layer) => layer.lines)}
+        circles={layers.flatMap((layer) => layer.circles)}
+        camera={resolved.position}
+        size={size}
+        theme={theme}
+        isInteractive={isInteractive}
+        onPress={(position) => handlers.onPress?.(position)}
+        onPinPress={handlePinPress}
+        onUserPan={() => handlers.onUserPan?.()}
+        onCameraIdle={handleCameraIdle}
+      />
+    </ViewportRefContext>
+  );
 }
 
 export function SceneMap(props: Props) {
+  const renderer = use(MapRendererContext);
   const [size, setSize] = useState<PixelSize | null>(null);
+  if (!renderer) throw new Error('SceneMap requires a MapRendererContext provider.');
   return (
     <View
       testID={props.testID ?? 'map'}
@@ -87,7 +128,7 @@ export function SceneMap(props: Props) {
         if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && <SizedMap {...props} size={size} />}
+      {size && <SizedMap {...props} Renderer={renderer} size={size} />}
     </View>
   );
 }

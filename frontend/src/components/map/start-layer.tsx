@@ -5,6 +5,8 @@ import { Icon } from '../ui/Icon';
 import { createMapLayer, type MapLayer } from './map-layer';
 
 const PIN_SIZE = { width: 32, height: 32 };
+/** Above marks and photos, below runners. */
+const Z_INDEX = 15;
 
 function StartPin() {
   return (
@@ -16,7 +18,16 @@ function StartPin() {
 
 export function createStartLayer(start: Position | null): MapLayer {
   const pins = start
-    ? [{ id: 'pin', position: start, accessibilityLabel: 'Start', appearance: {}, size: PIN_SIZE }]
+    ? [
+        {
+          id: 'pin',
+          position: start,
+          accessibilityLabel: 'Start',
+          appearance: {},
+          size: PIN_SIZE,
+          zIndex: Z_INDEX,
+        },
+      ]
     : [];
   return createMapLayer({ name: 'start', scene: { pins }, PinView: StartPin });
 }

@@ -6,25 +6,43 @@ import {
   projectPosition,
 } from '@packhorn/domain/geo/mercator';
 import type { Position } from '@packhorn/domain/geo/position';
-import { wrapLongitude } from '@packhorn/domain/geo/sphere';
+import { toRadians, wrapLongitude } from '@packhorn/domain/geo/sphere';
 import type { Viewport } from '@/platform/map-scene';
 
 export interface ViewportProjection {
   size: PixelSize;
   /** Pixels from the map's top left corner. */
   toPixel(position: Position): PixelPoint;
+  getDistancePx(from: Position, to: Position): number;
 }
 
-export function createViewportProjection({ center, zoom, bounds }: Viewport): ViewportProjection {
+export function createViewportProjection({
+  center,
+  zoom,
+  bounds,
+  headingDeg = 0,
+}: Viewport): ViewportProjection {
   const pixelsPerDegree = getWorldSizePx(zoom) / 360;
-  const top = projectPosition({ lat: bounds.north, lng: center.lng }, zoom).y;
-  const bottom = projectPosition({ lat: bounds.south, lng: center.lng }, zoom).y;
-  const size = { width: getLongitudeSpan(bounds) * pixelsPerDegree, height: bottom - top };
-  return {
-    size,
-    toPixel: (position) => ({
-      x: size.width / 2 + wrapLongitude(position.lng - center.lng) * pixelsPerDegree,
-      y: projectPosition(position, zoom).y - top,
-    }),
+  const getY = (lat: number) => projectPosition({ lat, lng: 0 }, zoom).y;
+  const size = {
+    width: getLongitudeSpan(bounds) * pixelsPerDegree,
+    height: getY(bounds.south) - getY(bounds.north),
   };
+  const centerY = getY(center.lat);
+  const sin = Math.sin(toRadians(headingDeg));
+  const cos = Math.cos(toRadians(headingDeg));
+
+  function toPixel({ lat, lng }: Position): PixelPoint {
+    const east = wrapLongitude(lng - center.lng) * pixelsPerDegree;
+    const south = getY(lat) - centerY;
+    return { x: size.width / 2 + east * cos + south * sin, y: size.height / 2 + south * cos - east * sin };
+  }
+
+  function getDistancePx(from: Position, to: Position): number {
+    const fromPixel = toPixel(from);
+    const toPixelPoint = toPixel(to);
+    return Math.hypot(toPixelPoint.x - fromPixel.x, toPixelPoint.y - fromPixel.y);
+  }
+
+  return { size, toPixel, getDistancePx };
 }

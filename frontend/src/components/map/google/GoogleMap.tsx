@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import type { CameraPosition, MapRendererProps } from '@/platform/map-scene';
-import { durationsMs, mapPalette, palette } from '@/theme';
+import { durationsMs, mapPalette } from '@/theme';
 import { toLatLng, toPosition } from './lat-lng';
 import type { GoogleMapSettings } from './map-settings';
+import { NativeCircle, NativeLine } from './native-shapes';
 import { NativeMarker } from './NativeMarker';
 
 const MAP_STYLES = {
@@ -18,10 +19,10 @@ const MAP_STYLES = {
   ],
 };
 
-const toNativeCamera = ({ center, zoom }: CameraPosition) => ({
+const toNativeCamera = ({ center, zoom, headingDeg = 0 }: CameraPosition) => ({
   center: toLatLng(center),
   zoom,
-  heading: 0,
+  heading: headingDeg,
   pitch: 0,
 });
 
@@ -31,7 +32,10 @@ export function GoogleMap(props: MapRendererProps & GoogleMapSettings) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateCamera(toNativeCamera(camera), { duration: durationsMs.long });
+    if (!isReady) return;
+    const duration = camera.glideDurationMs ?? durationsMs.long;
+    if (duration > 0) mapRef.current?.animateCamera(toNativeCamera(camera), { duration });
+    else mapRef.current?.setCamera(toNativeCamera(camera));
   }, [camera, isReady]);
 
   async function reportCamera(): Promise<void> {
@@ -59,33 +63,20 @@ export function GoogleMap(props: MapRendererProps & GoogleMapSettings) {
         setIsReady(true);
         props.onCameraIdle(camera);
       }}
-      onPanDrag={props.onUserPan}
+      onRegionChangeStart={(_region, { isGesture }) => isGesture && props.onUserPan()}
       onRegionChangeComplete={reportCamera}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') props.onPress(toPosition(nativeEvent.coordinate));
       }}
     >
       {props.circles.map((circle) => (
-        <Circle
-          key={circle.id}
-          center={toLatLng(circle.center)}
-          radius={circle.radiusM}
-          strokeColor={circle.strokeColor}
-          fillColor={circle.fillColor ?? palette.transparent}
-        />
+        <NativeCircle key={circle.id} circle={circle} />
       ))}
       {props.lines.map((line, index) => (
-        <Polyline
-          key={line.id}
-          coordinates={line.path.map(toLatLng)}
-          strokeColor={line.color}
-          strokeWidth={line.width}
-          lineDashPattern={line.isDashed ? [line.width * 2, line.width * 2] : undefined}
-          zIndex={index}
-        />
+        <NativeLine key={line.id} line={line} zIndex={index} />
       ))}
       {props.pins.map((pin) => (
-        <NativeMarker key={pin.id} pin={pin} />
+        <NativeMarker key={pin.id} pin={pin} onPinPress={props.onPinPress} />
       ))}
     </MapView>
   );

@@ -1,19 +1,17 @@
 import { wrapLongitude } from '@packhorn/domain/geo/sphere';
 import {
-  AdvancedMarker,
   APILoadingStatus,
   APIProvider,
-  Circle,
   Map as MapView,
-  Polyline,
   useApiLoadingStatus,
   useMap,
 } from '@vis.gl/react-google-maps';
 import { useEffect, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { MapRendererProps } from '@/platform/map-scene';
-import { PinContent } from '../PinContent';
+import type { CameraPosition, MapRendererProps } from '@/platform/map-scene';
+import { createZoomGestureHandlers } from '../zoom-gestures';
 import type { GoogleMapSettings } from './map-settings';
+import { WebCircle, WebLine, WebMarker } from './web-overlays';
 
 declare global {
   interface Window {
@@ -31,11 +29,22 @@ function useHasMapFailed(): boolean {
   return isKeyRefused || status === APILoadingStatus.FAILED || status === APILoadingStatus.AUTH_FAILURE;
 }
 
+function moveCamera(
+  map: google.maps.Map,
+  { center, zoom, headingDeg, glideDurationMs }: CameraPosition,
+): void {
+  // `panTo` is the API's only animated move, and it has a duration of its own.
+  if (glideDurationMs && headingDeg === undefined && zoom === map.getZoom()) map.panTo(center);
+  else map.moveCamera({ center, zoom, heading: headingDeg ?? 0 });
+}
+
 function LoadedMap(props: MapRendererProps & GoogleMapSettings) {
   const { camera } = props;
   const map = useMap();
   const hasFailed = useHasMapFailed();
-  useEffect(() => map?.moveCamera(camera), [map, camera]);
+  useEffect(() => {
+    if (map) moveCamera(map, camera);
+  }, [map, camera]);
 
   if (hasFailed) {
     return (
@@ -68,46 +77,13 @@ function LoadedMap(props: MapRendererProps & GoogleMapSettings) {
       }}
     >
       {props.circles.map((circle) => (
-        <Circle
-          key={circle.id}
-          center={circle.center}
-          radius={circle.radiusM}
-          strokeColor={circle.strokeColor}
-          strokeWeight={1}
-          fillColor={circle.fillColor}
-          fillOpacity={circle.fillColor ? 1 : 0}
-          clickable={false}
-        />
+        <WebCircle key={circle.id} circle={circle} />
       ))}
       {props.lines.map((line, index) => (
-        <Polyline
-          key={line.id}
-          path={[...line.path]}
-          strokeColor={line.color}
-          strokeWeight={line.width}
-          strokeOpacity={line.isDashed ? 0 : 1}
-          icons={
-            line.isDashed
-              ? [{ icon: { path: 'M 0,-1 0,1', strokeOpacity: 1 }, repeat: `${line.width * 4}px` }]
-              : []
-          }
-          zIndex={index}
-          clickable={false}
-        />
+        <WebLine key={line.id} line={line} zIndex={index} />
       ))}
       {props.pins.map((pin) => (
-        <AdvancedMarker
-          key={pin.id}
-          position={pin.position}
-          title={pin.accessibilityLabel}
-          anchorLeft={`${-pin.anchor.x * 100}%`}
-          anchorTop={`${-pin.anchor.y * 100}%`}
-          zIndex={pin.zIndex}
-          style={{ opacity: pin.opacity }}
-          onClick={pin.onPress}
-        >
-          <PinContent pin={pin} />
-        </AdvancedMarker>
+        <WebMarker key={pin.id} pin={pin} onPinPress={props.onPinPress} />
       ))}
     </MapView>
   );
@@ -116,7 +92,9 @@ function LoadedMap(props: MapRendererProps & GoogleMapSettings) {
 export function GoogleMap(props: MapRendererProps & GoogleMapSettings) {
   return (
     <APIProvider apiKey={props.apiKey} authReferrerPolicy="origin">
-      <LoadedMap {...props} />
+      <div {...createZoomGestureHandlers(props.onUserPan)}>
+        <LoadedMap {...props} />
+      </div>
     </APIProvider>
   );
 }

@@ -24,6 +24,8 @@ export const runSchema = z.object({
   concealedHareIds: z.array(idSchema),
   /** Set by a manual start or by the first track point. */
   startedAt: z.number().nullable(),
+  /** Set by a manual start alone, which triggers auto-start. */
+  manuallyStartedAt: z.number().optional(),
   /** Set by a manual end. */
   finishedAt: z.number().nullable(),
   cancelledAt: z.number().nullable(),

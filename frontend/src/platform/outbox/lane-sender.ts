@@ -83,6 +83,13 @@ export class LaneSender<T> {
     this.notifyChange();
   }
 
+  /** Drops matching payloads, pending or refused. One that is already in flight may still arrive. */
+  discardWhere(matches: (payload: T) => boolean): void {
+    this.pending.remove(this.pending.list().filter((entry) => matches(entry.payload)));
+    this.refused.remove(this.refused.list().filter((entry) => matches(entry.payload.payload)));
+    this.notifyChange();
+  }
+
   private async sendPending(): Promise<void> {
     clearTimeout(this.retryTimer);
     try {

@@ -22,8 +22,13 @@ export function createStoredValue<T>(name: string, schema: z.ZodType<T>, initial
   let store: StoreApi<{ value: T }> | undefined;
 
   function readValue(): T {
-    const stored = fileNames.map((fileName) => parseIntactJson(files.read(fileName))).find(Boolean);
-    return stored ? schema.parse(fileSchema.parse(stored).value) : initialValue;
+    const intactText = fileNames.map(files.read).find(parseIntactJson);
+    if (!intactText) return initialValue;
+    // Repairs a torn copy now, so that a second kill cannot tear the only intact one.
+    for (const fileName of fileNames) {
+      if (files.read(fileName) !== intactText) files.write(fileName, intactText);
+    }
+    return schema.parse(fileSchema.parse(JSON.parse(intactText)).value);
   }
 
   const getStore = () => (store ??= createStore(() => ({ value: readValue() })));

@@ -1,3 +1,4 @@
 import type { AppFeature } from '@/platform/feature';
+import { markLane } from './mark-lane';
 
-export const marksFeature: AppFeature = {}; // SLOT
+export const marksFeature: AppFeature = { outboxLanes: [markLane] };

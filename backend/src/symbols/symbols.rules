@@ -1,0 +1,3 @@
+match /kennels/{kennelId}/markTypes/{symbolId} {
+  allow read: if true;
+}

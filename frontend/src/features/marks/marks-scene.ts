@@ -1,0 +1,94 @@
+import { containsPosition } from '@packhorn/domain/geo/bounds';
+import { projectPosition } from '@packhorn/domain/geo/mercator';
+import type { Position } from '@packhorn/domain/geo/position';
+import { getDestination, interpolatePosition } from '@packhorn/domain/geo/sphere';
+import { type Cluster, clusterItems } from '@packhorn/domain/marks/cluster';
+import { formatDirection } from '@packhorn/domain/marks/direction';
+import type { MarkGroup } from '@packhorn/domain/marks/mark-groups';
+import type { SymbolDesign } from '@packhorn/domain/symbols/symbol';
+import type { SceneLine, ScenePin, Viewport } from '@/platform/map-scene';
+import { palette } from '@/theme';
+
+export const MARK_PIN_SIZE = { width: 56, height: 56 };
+export const MARK_BADGE_SIZE = 34;
+const SMALL_BADGE_SIZE = 26;
+const MIN_FULL_SIZE_ZOOM = 15;
+const PIN_GAP_PX = 14;
+const MARK_Z_INDEX = 8;
+const CALL_LINE_LENGTH_M = 80;
+/** Pins are kept this many times the viewport's extent, so that a short pan shows no empty margin. */
+const OVERSCAN_FACTOR = 1.4;
+
+export interface MarkAppearance extends Pick<SymbolDesign, 'glyph' | 'color'> {
+  isOfficial: boolean;
+  badgeSize: number;
+  bearingDeg: number | null;
+  isCalled: boolean;
+  /** How many other groups this pin covers. */
+  coveredCount: number;
+}
+
+export interface MarksScene {
+  pins: ScenePin<MarkAppearance>[];
+  lines: SceneLine[];
+  /** The groups of each pin; the pin's id is that of the first group's anchor. */
+  clusters: Cluster<MarkGroup>[];
+}
+
+export function isNearViewport({ center, bounds }: Viewport, position: Position): boolean {
+  return containsPosition(bounds, interpolatePosition(center, position, 1 / OVERSCAN_FACTOR));
+}
+
+function buildPin(cluster: Cluster<MarkGroup>, badgeSize: number): ScenePin<MarkAppearance> {
+  const [{ anchor, symbol, marks, call }] = cluster;
+  const bearingDeg = (call ?? marks.find((mark) => mark.bearingDeg !== null))?.bearingDeg ?? null;
+  const coveredCount = cluster.length - 1;
+  const descriptions = [
+    symbol.label,
+    anchor.official && 'official',
+    bearingDeg !== null && `${call ? 'on on to the' : 'pointing'} ${formatDirection(bearingDeg)}`,
+    coveredCount > 0 && `and ${coveredCount} more`,
+  ];
+  return {
+    id: anchor.id,
+    position: { lat: anchor.lat, lng: anchor.lng },
+    accessibilityLabel: descriptions.filter(Boolean).join(', '),
+    size: MARK_PIN_SIZE,
+    zIndex: MARK_Z_INDEX,
+    appearance: {
+      glyph: symbol.glyph,
+      color: symbol.color,
+      isOfficial: anchor.official,
+      badgeSize,
+      bearingDeg,
+      isCalled: call !== null,
+      coveredCount,
+    },
+  };
+}
+
+function buildCallLines([{ anchor, call }]: Cluster<MarkGroup>): SceneLine[] {
+  if (!call || call.bearingDeg === null) return [];
+  const path = [
+    { lat: anchor.lat, lng: anchor.lng },
+    getDestination(anchor, call.bearingDeg, CALL_LINE_LENGTH_M),
+  ];
+  return [{ id: `call-${anchor.id}`, path, color: palette.good, width: 3 }];
+}
+
+/** Where pins would overlap, the most important one stands for the rest. `groups` is the output of `groupMarks`. */
+export function buildMarksScene(groups: readonly MarkGroup[], viewport: Viewport | null): MarksScene {
+  // Clustering every group at half zoom steps keeps the pins the same while the map pans.
+  const zoom = Math.floor((viewport?.zoom ?? MIN_FULL_SIZE_ZOOM - 1) * 2) / 2;
+  const badgeSize = zoom >= MIN_FULL_SIZE_ZOOM ? MARK_BADGE_SIZE : SMALL_BADGE_SIZE;
+  const clusters = clusterItems(groups, {
+    radius: badgeSize + PIN_GAP_PX,
+    getPoint: (group) => projectPosition(group.anchor, zoom),
+  }).filter(([group]) => !viewport || isNearViewport(viewport, group.anchor));
+
+  return {
+    pins: clusters.map((cluster) => buildPin(cluster, badgeSize)),
+    lines: clusters.flatMap(buildCallLines),
+    clusters,
+  };
+}

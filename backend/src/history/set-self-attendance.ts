@@ -4,11 +4,9 @@ import {
   setSelfAttendanceEndpoint,
 } from '@packhorn/domain/history/self-attendance';
 import { HttpsError } from 'firebase-functions/https';
-import { recordAttendance } from '../check-in/record-attendance';
+import { recordAttendance, removeAttendance } from '../check-in/record-attendance';
 import { createHandler, type RequestContext } from '../platform/api';
-import { readMembership, readQuery, requireRun } from '../platform/documents';
-import { attendanceSchema, resolveConflicts } from '@packhorn/domain/runs/attendance';
-import { writeChanges } from '../check-in/write-changes';
+import { readMembership, requireRun } from '../platform/documents';
 
 async function addSelfAttendance(
   { db, caller: { userId }, now }: RequestContext,
@@ -32,17 +30,8 @@ async function addSelfAttendance(
   });
 }
 
-/** A check-in that was in conflict with the removed record becomes the synced one. */
-function removeSelfAttendance({ db, caller }: RequestContext, runId: string): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const stored = await readQuery(
-      db.collection('attendance').where('runId', '==', runId).where('userId', '==', caller.userId),
-      attendanceSchema,
-      transaction,
-    );
-    const remaining = resolveConflicts(stored.filter(({ source }) => source !== 'self'));
-    writeChanges(transaction, db.collection('attendance'), stored, remaining);
-  });
+function removeSelfAttendance({ db, caller: { userId } }: RequestContext, runId: string): Promise<void> {
+  return removeAttendance(db, { id: getSelfAttendanceId(runId, userId), runId, userId });
 }
 
 export const setSelfAttendance = createHandler(

@@ -1,3 +1,4 @@
 import type { AppFeature } from '@/platform/feature';
+import { messageLane } from './message-lane';
 
-export const chatFeature: AppFeature = {}; // SLOT
+export const chatFeature: AppFeature = { outboxLanes: [messageLane] };

@@ -1,0 +1,1 @@
+export { FindHasherScreen as default } from '@/features/chat/FindHasherScreen';

@@ -1,0 +1,1 @@
+export { PriorRunsScreen as default } from '@/features/history/PriorRunsScreen';

@@ -1,0 +1,71 @@
+import { getKennelChatId, getRunChatId } from '@packhorn/domain/chat/chat';
+import { indexById } from '@packhorn/domain/collections';
+import { formatRunTitle, type Run, runSchema } from '@packhorn/domain/runs/run';
+import { getFinishTime } from '@packhorn/domain/runs/run-status';
+import type { IconName } from '@/components/ui/Icon';
+import { useNow } from '@/platform/clock';
+import { createDocumentLookup } from '@/platform/firebase/document-lookup';
+import { mapRemote, type Remote } from '@/platform/firebase/remote';
+import { useUserId } from '@/platform/session';
+import { MINUTE_MS } from '@packhorn/domain/constants';
+import { useHistory } from '../history/use-history';
+import { useKennels } from '../kennels/use-kennels';
+import { useFollowedKennelIds } from '../memberships/use-memberships';
+import { useFollowedRuns } from '../runs/use-followed-runs';
+import { useGoingRunIds } from '../runs/use-rsvps';
+
+const HISTORY_MAX_AGE_MS = 5 * MINUTE_MS;
+
+export interface GroupChat {
+  id: string;
+  title: string;
+  icon: IconName;
+}
+
+export interface GroupChatSection {
+  title: string;
+  data: GroupChat[];
+}
+
+type RunSummary = Pick<Run, 'id' | 'title' | 'number' | 'startAt' | 'finishedAt'>;
+
+const useRunLookup = createDocumentLookup('runs', runSchema);
+
+/** The runs that the user is going to, is haring or was at, earliest first. */
+function useOwnRuns(): RunSummary[] {
+  const userId = useUserId();
+  const goingRunIds = useGoingRunIds();
+  const runsById = useRunLookup(goingRunIds);
+  const attendedRuns = useHistory(HISTORY_MAX_AGE_MS).data?.runs ?? [];
+  const haredRuns = useFollowedRuns().data?.filter((run) => run.hareIds.includes(userId)) ?? [];
+  const goingRuns = goingRunIds.flatMap((runId) => runsById.get(runId) ?? []);
+  const runs = indexById<RunSummary>([...goingRuns, ...attendedRuns, ...haredRuns]);
+  return [...runs.values()].sort((a, b) => a.startAt - b.startAt);
+}
+
+function buildRunChat(run: RunSummary): GroupChat {
+  return { id: getRunChatId(run.id), title: formatRunTitle(run), icon: 'footsteps' };
+}
+
+/** The user's group chats, in sections. An empty section is left out. */
+export function useGroupChats(): Remote<GroupChatSection[]> {
+  const now = useNow();
+  const followedKennelIds = useFollowedKennelIds();
+  const kennels = useKennels(followedKennelIds.data ?? []);
+  const runs = useOwnRuns();
+
+  return mapRemote(followedKennelIds, (kennelIds) => {
+    const kennelChats = kennelIds.map((kennelId): GroupChat => ({
+      id: getKennelChatId(kennelId),
+      title: kennels.get(kennelId)?.name ?? 'Kennel chat',
+      icon: 'home',
+    }));
+    const upcomingRuns = runs.filter((run) => now < getFinishTime(run));
+    const pastRuns = runs.filter((run) => now >= getFinishTime(run)).reverse();
+    return [
+      { title: 'Kennels', data: kennelChats.sort((a, b) => a.title.localeCompare(b.title)) },
+      { title: 'Now and next', data: upcomingRuns.map(buildRunChat) },
+      { title: 'Past runs', data: pastRuns.map(buildRunChat) },
+    ].filter((section) => section.data.length > 0);
+  });
+}

@@ -5,6 +5,7 @@ import { directoryFeature } from './directory/feature';
 import { historyFeature } from './history/feature';
 import { lostFeature } from './lost/feature';
 import { marksFeature } from './marks/feature';
+import { packFeature } from './pack/feature';
 import { photosFeature } from './photos/feature';
 import { productsFeature } from './products/feature';
 import { reportsFeature } from './reports/feature';
@@ -27,6 +28,7 @@ export const features: BackendFeature[] = [
   historyFeature,
   lostFeature,
   marksFeature,
+  packFeature,
   photosFeature,
   productsFeature,
   reportsFeature,

@@ -1,0 +1,69 @@
+import { getGridCell } from '../../src/geo/grid-cell';
+import {
+  encodeNamePosting,
+  type GazetteerData,
+  NAME_KINDS,
+  type NameKind,
+  type PlaceRow,
+} from '../../src/places/gazetteer';
+import { getPlaceKey } from '../../src/places/place';
+import { buildTermIndex, type TermIndex } from '../../src/search/term-index';
+import type { SourcePlace } from './list-places';
+
+const MIN_MAJOR_CITY_WEIGHT = 5;
+const MAX_ALTERNATE_KEY_LENGTH = 24;
+
+const roundNumber = (value: number, digits: number) => Number(value.toFixed(digits));
+
+function buildNameIndex(
+  places: SourcePlace[],
+  isIncluded: (place: SourcePlace) => boolean,
+  nameKinds: readonly NameKind[] = NAME_KINDS,
+): TermIndex {
+  return buildTermIndex(
+    places.flatMap((place, rowIndex) => {
+      if (!isIncluded(place)) return [];
+      const postingsByKey = new Map<string, number>();
+      for (const nameKind of nameKinds) {
+        for (const key of place.names[nameKind].map(getPlaceKey)) {
+          const isTooLong = nameKind === 'alternate' && key.length > MAX_ALTERNATE_KEY_LENGTH;
+          if (!isTooLong && !postingsByKey.has(key))
+            postingsByKey.set(key, encodeNamePosting(rowIndex, nameKind));
+        }
+      }
+      return [...postingsByKey];
+    }),
+  );
+}
+
+export function buildGazetteer(places: SourcePlace[]): GazetteerData {
+  const rowIndexesByCode = new Map(places.map(({ code }, rowIndex) => [code, rowIndex]));
+  const rows = places.map(({ kind, name, country, lat, lng, weight, parentCodes, bounds }) => {
+    const [parentIndex = -1] = parentCodes.flatMap((code) => rowIndexesByCode.get(code) ?? []);
+    const row: PlaceRow = [
+      kind,
+      name,
+      country,
+      roundNumber(lat, 4),
+      roundNumber(lng, 4),
+      roundNumber(weight, 2),
+      parentIndex,
+    ];
+    return JSON.stringify(bounds ? [...row, bounds] : row);
+  });
+  return {
+    rows: rows.join('\n'),
+    areaNames: buildNameIndex(places, ({ kind }) => kind !== 'city'),
+    cityNames: buildNameIndex(places, ({ kind }) => kind === 'city'),
+    majorCityNames: buildNameIndex(
+      places,
+      ({ kind, weight }) => kind === 'city' && weight >= MIN_MAJOR_CITY_WEIGHT,
+      ['primary'],
+    ),
+    cityCells: buildTermIndex(
+      places.flatMap((place, rowIndex) =>
+        place.kind === 'city' ? [[getGridCell(place), rowIndex] as const] : [],
+      ),
+    ),
+  };
+}

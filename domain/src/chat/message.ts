@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../ids';
 
 export const MESSAGE_MAX_LENGTH = 2_000;
-export const MESSAGE_PAGE_SIZE = 40;
+/** Opening a chat reads one page, and at most one profile for each message on it. */
+export const MESSAGE_PAGE_SIZE = 25;
 
 /** `chats/{chatId}/messages/{id}`. */
 export const messageSchema = z.object({

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileFormSchema, type ProfileFormValues } from '@packhorn/domain/users/user';
+import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -11,13 +12,15 @@ interface Props {
   initialValues: ProfileFormValues;
   submitLabel: string;
   onSubmit: (values: ProfileFormValues) => Promise<void>;
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
-export function ProfileForm({ initialValues, submitLabel, onSubmit }: Props) {
-  const { control, handleSubmit } = useForm({
+export function ProfileForm({ initialValues, submitLabel, onSubmit, onDirtyChange }: Props) {
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: initialValues,
   });
+  useEffect(() => onDirtyChange?.(formState.isDirty), [formState.isDirty, onDirtyChange]);
   const save = useAction(onSubmit);
   return (
     <>

@@ -1,10 +1,21 @@
 import type { DistanceUnit } from '@packhorn/domain/text/distance';
-import { profileSchema, userSettingsSchema } from '@packhorn/domain/users/user';
+import { type Profile, profileSchema, userSettingsSchema } from '@packhorn/domain/users/user';
+import { useMemo } from 'react';
 import { createDocumentLookup } from '@/platform/firebase/document-lookup';
 import { useDocument } from '@/platform/firebase/use-live-data';
 import { useSession } from '@/platform/session';
 
-export const useProfiles = createDocumentLookup('users', profileSchema);
+const useProfileLookup = createDocumentLookup('users', profileSchema);
+
+/** The user's own profile is live, so an edit shows in every list at once. */
+export function useProfiles(userIds: readonly string[]): ReadonlyMap<string, Profile> {
+  const profiles = useProfileLookup(userIds);
+  const ownProfile = useOwnProfile().data;
+  return useMemo(
+    () => (ownProfile ? new Map(profiles).set(ownProfile.id, ownProfile) : profiles),
+    [profiles, ownProfile],
+  );
+}
 
 export function useOwnProfile() {
   const userId = useSession((session) => session.userId);

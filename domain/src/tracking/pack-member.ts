@@ -10,6 +10,8 @@ export const packMemberSchema = z.object({
   hashName: z.string(),
   hasTracked: z.boolean().default(false),
   isCheckedIn: z.boolean().default(false),
+  /** Chunks that started earlier were recorded outside the pack and stay private. */
+  publicFrom: z.number().optional(),
 });
 export type PackMember = z.infer<typeof packMemberSchema>;
 

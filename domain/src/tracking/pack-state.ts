@@ -1,18 +1,21 @@
+import { z } from 'zod';
 import { MINUTE_MS, POSITION_STALE_AFTER_MS } from '../constants';
 import type { Position } from '../geo/position';
 import { getDistanceM } from '../geo/sphere';
-import type { RunnerTelemetry, TrackChunk } from './track-chunk';
-import { decodeTrackPoints } from './track-codec';
-import type { TrackPoint } from './track-point';
+import { continuesSegment } from './odometer';
+import { decodeChunk, runnerTelemetrySchema, type TrackChunk } from './track-chunk';
+import { type TrackPoint, trackPointSchema } from './track-point';
 
 export const TAIL_DURATION_MS = MINUTE_MS;
+const MAX_TAIL_POINT_COUNT = 16;
 
-export interface RunnerState extends RunnerTelemetry {
-  id: string;
-  position: TrackPoint;
-  /** Recent points in time order, ending with `position`. */
-  tail: TrackPoint[];
-}
+export const runnerStateSchema = runnerTelemetrySchema.extend({
+  id: z.string(),
+  position: trackPointSchema,
+  /** Recent points of one segment in time order, ending with `position`. */
+  tail: z.array(trackPointSchema),
+});
+export type RunnerState = z.infer<typeof runnerStateSchema>;
 
 /** A runner as the maps draw it. */
 export interface Runner extends RunnerState {
@@ -22,27 +25,66 @@ export interface Runner extends RunnerState {
 
 export type PackState = ReadonlyMap<string, RunnerState>;
 
-/** Applies chunks that arrive in any order. A runner's position never moves back in time. */
-export function applyChunks(pack: PackState, chunks: readonly TrackChunk[]): PackState {
+/** A runner's latest points, in time order, with the telemetry as of the last one. */
+export interface RunnerUpdate extends Omit<RunnerState, 'position' | 'tail'> {
+  points: TrackPoint[];
+}
+
+function extendTail(tail: readonly TrackPoint[], points: readonly TrackPoint[], endAt: number): TrackPoint[] {
+  let segment = [...tail];
+  for (const point of points) {
+    const previous = segment.at(-1) ?? null;
+    if (previous && point.t <= previous.t) continue;
+    if (continuesSegment(previous, point)) segment.push(point);
+    else segment = [point];
+  }
+  return segment.filter((point) => endAt - point.t <= TAIL_DURATION_MS).slice(-MAX_TAIL_POINT_COUNT);
+}
+
+/** Returns `current` itself when `update` holds nothing newer. */
+function applyUpdate(current: RunnerState | undefined, update: RunnerUpdate): RunnerState | undefined {
+  const { id, points, distanceM, batteryPercent, activity } = update;
+  const position = points.at(-1);
+  if (!position || (current && position.t < current.position.t)) return current;
+  // Finishing is the only change that comes without a new point.
+  const isFinishing = activity === 'finished' && current?.activity !== 'finished';
+  if (position.t === current?.position.t && !isFinishing) return current;
+  const tail = extendTail(current?.tail ?? [], points, position.t);
+  return { id, position, tail, distanceM, batteryPercent, activity };
+}
+
+/** A runner's position never moves back in time. */
+export function applyUpdates(pack: PackState, updates: readonly RunnerUpdate[]): PackState {
   const next = new Map(pack);
-  for (const chunk of [...chunks].sort((a, b) => a.endAt - b.endAt)) {
-    const current = next.get(chunk.userId);
-    const points = decodeTrackPoints(chunk.points);
-    const position = points.at(-1);
-    if (!position || (current && position.t < current.position.t)) continue;
-    const earlierPoints = current?.tail.filter((point) => point.t < chunk.startAt) ?? [];
-    const tail = [...earlierPoints, ...points].filter((point) => position.t - point.t <= TAIL_DURATION_MS);
-    const { userId: id, distanceM, batteryPercent, activity } = chunk;
-    next.set(id, { id, position, tail, distanceM, batteryPercent, activity });
+  for (const update of updates) {
+    const runner = applyUpdate(next.get(update.id), update);
+    if (runner) next.set(runner.id, runner);
   }
   return next;
+}
+
+/** Applies chunks that arrive in any order. */
+export function applyChunks(pack: PackState, chunks: readonly TrackChunk[]): PackState {
+  const updates = [...chunks]
+    .sort((a, b) => a.endAt - b.endAt)
+    .map((chunk) => ({ ...chunk, id: chunk.userId, points: decodeChunk(chunk) }));
+  return applyUpdates(pack, updates);
+}
+
+export function filterPack(pack: PackState, isKept: (userId: string) => boolean): PackState {
+  return new Map([...pack].filter(([userId]) => isKept(userId)));
 }
 
 export function isStale(runner: Pick<RunnerState, 'position'>, now: number): boolean {
   return now - runner.position.t > POSITION_STALE_AFTER_MS;
 }
 
-/** The runner farthest from `start` in a straight line, among those still tracking with a fresh position. */
+/** Whether the runner is still tracking and has a fresh position. */
+export function isActive(runner: RunnerState, now: number): boolean {
+  return runner.activity !== 'finished' && !isStale(runner, now);
+}
+
+/** The active runner farthest from `start` in a straight line. */
 export function findFrontRunner<T extends RunnerState>(
   runners: readonly T[],
   start: Position,
@@ -51,7 +93,7 @@ export function findFrontRunner<T extends RunnerState>(
   let frontRunner: T | null = null;
   let maxDistanceM = -1;
   for (const runner of runners) {
-    if (runner.activity === 'finished' || isStale(runner, now)) continue;
+    if (!isActive(runner, now)) continue;
     const distanceM = getDistanceM(start, runner.position);
     if (distanceM > maxDistanceM) {
       frontRunner = runner;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
+import { decodeTrackPoints } from './track-codec';
+import type { TrackPoint } from './track-point';
 
 export const TRACK_CHUNK_MAX_LENGTH = 2_000;
 
@@ -13,7 +15,10 @@ export const runnerTelemetrySchema = z.object({
 });
 export type RunnerTelemetry = z.infer<typeof runnerTelemetrySchema>;
 
-/** `runs/{run}/trackPoints/{userId}_{launchId}_{sequence}`: up to two minutes of one runner's points. */
+/**
+ * `runs/{run}/trackPoints/{userId}_{launchId}_{sequence}`: up to two minutes of one runner's points.
+ * A chunk that the pack must not see has the same id in `privateTrackPoints`.
+ */
 export const trackChunkSchema = runnerTelemetrySchema.extend({
   id: idSchema,
   userId: idSchema,
@@ -23,3 +28,17 @@ export const trackChunkSchema = runnerTelemetrySchema.extend({
   points: z.string(),
 });
 export type TrackChunk = z.infer<typeof trackChunkSchema>;
+
+/** Keeps the points that ascend in time within the chunk's bounds; the security rules check only those bounds. */
+export function decodeChunk({
+  points,
+  startAt,
+  endAt,
+}: Pick<TrackChunk, 'points' | 'startAt' | 'endAt'>): TrackPoint[] {
+  const validPoints: TrackPoint[] = [];
+  for (const point of decodeTrackPoints(points)) {
+    const previousTime = validPoints.at(-1)?.t ?? -Infinity;
+    if (point.t > previousTime && point.t >= startAt && point.t <= endAt) validPoints.push(point);
+  }
+  return validPoints;
+}

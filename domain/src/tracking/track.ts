@@ -1,12 +1,11 @@
 import { groupBy } from '../collections';
-import { POSITION_STALE_AFTER_MS } from '../constants';
-import { getPathLengthM } from '../geo/sphere';
-import type { TrackChunk } from './track-chunk';
-import { decodeTrackPoints } from './track-codec';
+import { advanceOdometer, continuesSegment, createOdometer } from './odometer';
+import { decodeChunk, type TrackChunk } from './track-chunk';
+import { encodeTrackPoints } from './track-codec';
 import type { TrackPoint } from './track-point';
 
 export interface Track {
-  /** Points in time order; a new segment begins after each gap. */
+  /** Points in time order; a new segment begins after each gap, restart or impossible jump. */
   segments: TrackPoint[][];
   distanceM: number;
 }
@@ -14,19 +13,46 @@ export interface Track {
 /** Builds the drawable track of one runner from stored points in any order. */
 export function buildTrack(points: readonly TrackPoint[]): Track {
   const segments: TrackPoint[][] = [];
-  let previousTime = -Infinity;
+  let odometer = createOdometer();
   for (const point of [...points].sort((a, b) => a.t - b.t)) {
-    if (point.t - previousTime > POSITION_STALE_AFTER_MS) segments.push([]);
+    if (point.t === odometer.lastPoint?.t) continue;
+    if (!continuesSegment(odometer.lastPoint, point)) segments.push([]);
     segments.at(-1)?.push(point);
-    previousTime = point.t;
+    odometer = advanceOdometer(odometer, point);
   }
-  return { segments, distanceM: segments.reduce((total, segment) => total + getPathLengthM(segment), 0) };
+  return { segments, distanceM: odometer.distanceM };
+}
+
+export function buildTrackFromChunks(chunks: readonly TrackChunk[]): Track {
+  return buildTrack(chunks.flatMap(decodeChunk));
 }
 
 export function buildTracksByUser(chunks: readonly TrackChunk[]): Map<string, Track> {
   const tracks = new Map<string, Track>();
   for (const [userId, userChunks] of groupBy(chunks, (chunk) => chunk.userId)) {
-    tracks.set(userId, buildTrack(userChunks.flatMap((chunk) => decodeTrackPoints(chunk.points))));
+    tracks.set(userId, buildTrackFromChunks(userChunks));
   }
   return tracks;
+}
+
+/** The time that the segments cover, which excludes gaps. */
+export function getTrackedDurationMs({ segments }: Track): number {
+  return segments.reduce((total, segment) => total + (segment.at(-1)?.t ?? 0) - (segment[0]?.t ?? 0), 0);
+}
+
+/** Removes the points after `finishTime`. Returns null when no point remains. */
+export function truncateChunk(chunk: TrackChunk, finishTime: number): TrackChunk | null {
+  if (chunk.endAt <= finishTime) return chunk;
+  const points = decodeChunk(chunk);
+  const keptPoints = points.filter((point) => point.t <= finishTime);
+  const lastPoint = keptPoints.at(-1);
+  if (!lastPoint) return null;
+  const removedDistanceM = buildTrack(points).distanceM - buildTrack(keptPoints).distanceM;
+  return {
+    ...chunk,
+    endAt: lastPoint.t,
+    points: encodeTrackPoints(keptPoints),
+    distanceM: Math.max(0, Math.round(chunk.distanceM - removedDistanceM)),
+    activity: 'finished',
+  };
 }

@@ -1,35 +1,80 @@
-import { MINUTE_MS } from '@packhorn/domain/constants';
-import { applyChunks, type PackState } from '@packhorn/domain/tracking/pack-state';
-import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
-import { type Firestore, onSnapshot } from 'firebase/firestore';
-import { buildQuery, parseSnapshot } from '@/platform/firebase/query-spec';
+import { watchChunks } from '@packhorn/domain/tracking/chunk-watcher';
+import {
+  applyPackDocument,
+  isPackDocumentStale,
+  PACK_DOCUMENT_STALE_AFTER_MS,
+  type PackDocument,
+  type PackView,
+} from '@packhorn/domain/tracking/pack-document';
+import type { PackState } from '@packhorn/domain/tracking/pack-state';
+import type { Firestore } from 'firebase/firestore';
+import { createPackSource, type PackSource } from './pack-source';
 
-const LIVE_WINDOW_MS = 5 * MINUTE_MS;
-
-interface PackListenerOptions {
-  db: Firestore;
-  runId: string;
+interface PackObserver {
+  /** What an earlier listener knew, so that tails carry over. */
+  initialPack?: PackState;
   getNow(): number;
-  onPack(pack: PackState): void;
+  /** Called only with data that the server has confirmed. */
+  onPack(pack: PackState, hashNamesById: PackView['hashNamesById']): void;
+  /** The viewer has lost its own connection; `onPack` follows when it is back. */
+  onDisconnect?(): void;
   onError(error: unknown): void;
 }
 
-export function listenToPack({ db, runId, getNow, onPack, onError }: PackListenerOptions): () => void {
-  let pack: PackState = new Map();
-  const recentChunks = buildQuery(db, {
-    collection: `runs/${runId}/trackPoints`,
-    schema: trackChunkSchema,
-    where: [['endAt', '>=', getNow() - LIVE_WINDOW_MS]],
-  });
-  return onSnapshot(
-    recentChunks,
-    (snapshot) => {
-      pack = applyChunks(
-        pack,
-        snapshot.docChanges().map((change) => parseSnapshot(change.doc, trackChunkSchema)),
-      );
-      onPack(pack);
-    },
-    onError,
-  );
+/** Follows the pack document while it is fresh, and the chunks otherwise. */
+export function listenToPackSource(source: PackSource, observer: PackObserver): () => void {
+  const { getNow, onError } = observer;
+  let pack: PackState = observer.initialPack ?? new Map();
+  let lastPublishedAt: number | null = null;
+  let stopChunkWatcher: (() => void) | null = null;
+  let fallbackTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function emitView(view: PackView): void {
+    pack = view.pack;
+    observer.onPack(view.pack, view.hashNamesById);
+  }
+
+  function fallBackToChunks(): void {
+    stopChunkWatcher ??= watchChunks({ source, initialPack: pack, getNow, onView: emitView, onError });
+  }
+
+  function cancelFallback(): void {
+    clearTimeout(fallbackTimer);
+    stopChunkWatcher?.();
+    stopChunkWatcher = null;
+  }
+
+  function handleDocument(document: PackDocument | null): void {
+    // A publication that arrives while connected is fresh, however wrong the viewer's clock is.
+    const isNewPublication =
+      document !== null && lastPublishedAt !== null && document.publishedAt > lastPublishedAt;
+    lastPublishedAt = document?.publishedAt ?? 0;
+    if (!document || (!isNewPublication && isPackDocumentStale(document, getNow())))
+      return fallBackToChunks();
+
+    cancelFallback();
+    fallbackTimer = setTimeout(fallBackToChunks, PACK_DOCUMENT_STALE_AFTER_MS);
+    emitView(applyPackDocument(pack, document));
+  }
+
+  function handleDisconnect(): void {
+    lastPublishedAt = null;
+    cancelFallback();
+    observer.onDisconnect?.();
+  }
+
+  const stopDocumentListener = source.listenToPackDocument(handleDocument, handleDisconnect);
+  return () => {
+    stopDocumentListener();
+    cancelFallback();
+  };
+}
+
+/** Reports the last known position of everyone who has tracked in the run. Listen again after `onError`. */
+export function listenToPack({
+  db,
+  runId,
+  ...observer
+}: PackObserver & { db: Firestore; runId: string }): () => void {
+  return listenToPackSource(createPackSource(db, runId, observer.onError), observer);
 }

@@ -1,0 +1,97 @@
+import { SECOND_MS, TRACK_CHUNK_DURATION_MS } from '@packhorn/domain/constants';
+import { type Run, runSchema } from '@packhorn/domain/runs/run';
+import { isTrackingOpen } from '@packhorn/domain/runs/run-status';
+import { watchChunks } from '@packhorn/domain/tracking/chunk-watcher';
+import {
+  encodePackView,
+  getPackDocumentPath,
+  LARGE_PACK_SIZE,
+  PACK_DOCUMENT_INTERVAL_MS,
+  type PackView,
+} from '@packhorn/domain/tracking/pack-document';
+import { filterPack, isActive } from '@packhorn/domain/tracking/pack-state';
+import type { Firestore } from 'firebase-admin/firestore';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseDocument } from '../platform/documents';
+import { createChunkSource } from './chunk-source';
+import { acquireLease, isLeaseAvailable, type PackLease } from './pack-lease';
+
+export const PUBLISHER_TIMEOUT_SECONDS = 540;
+/** Lower than `LARGE_PACK_SIZE`, so that a pack near the threshold does not switch back and forth. */
+const MIN_ACTIVE_RUNNER_COUNT = 10;
+
+/** Every active runner creates a chunk between the two times, so a successor starts before the publisher ends. */
+const DEFAULT_TIMING = { handOverAfterMs: 360 * SECOND_MS, stopAfterMs: 520 * SECOND_MS };
+
+interface RunWatch {
+  /** Undefined until loaded, and null when the run is deleted. */
+  run?: Run | null;
+  view?: PackView;
+  error?: unknown;
+}
+
+function watchRun(db: Firestore, runId: string): { state: RunWatch; stop(): void } {
+  const state: RunWatch = {};
+  const onError = (error: unknown) => (state.error = error);
+  const stopFunctions = [
+    db
+      .doc(`runs/${runId}`)
+      .onSnapshot((snapshot) => (state.run = parseDocument(snapshot, runSchema)), onError),
+    watchChunks({
+      source: createChunkSource(db, runId, onError),
+      initialPack: new Map(),
+      getNow: Date.now,
+      onView(view, isComplete) {
+        // Viewers remove the runners that a document omits, so the first one must be complete.
+        if (isComplete || state.view) state.view = view;
+      },
+      onError,
+    }),
+  ];
+  return { state, stop: () => stopFunctions.forEach((stop) => stop()) };
+}
+
+function needsPackDocument(run: Run, { pack }: PackView, now: number): boolean {
+  const activeRunnerCount = [...pack.values()].filter((runner) => isActive(runner, now)).length;
+  return isTrackingOpen(run, now) && activeRunnerCount >= MIN_ACTIVE_RUNNER_COUNT;
+}
+
+async function publishUntil(stopAt: number, lease: PackLease, state: RunWatch): Promise<void> {
+  while (Date.now() < stopAt) {
+    await sleep(PACK_DOCUMENT_INTERVAL_MS - (Date.now() % PACK_DOCUMENT_INTERVAL_MS));
+    const { run, view, error } = state;
+    if (error) throw error;
+    if (run === undefined || view === undefined) continue;
+    if (run === null || !needsPackDocument(run, view, Date.now())) return;
+
+    const pack = filterPack(view.pack, (userId) => !run.concealedHareIds.includes(userId));
+    if (!(await lease.publish(encodePackView({ ...view, pack })))) return;
+  }
+}
+
+/** Each active runner starts one chunk per `TRACK_CHUNK_DURATION_MS`. */
+async function estimateActiveRunnerCount(db: Firestore, runId: string): Promise<number> {
+  const recentChunks = db
+    .doc(`runs/${runId}`)
+    .collection('trackPoints')
+    .where('startAt', '>', Date.now() - TRACK_CHUNK_DURATION_MS);
+  return (await recentChunks.count().get()).data().count;
+}
+
+/** Publishes the pack document while the pack is large. Returns at once if it is small or already has a publisher. */
+export async function publishLargePack(db: Firestore, runId: string, timing = DEFAULT_TIMING): Promise<void> {
+  const startTime = Date.now();
+  const snapshot = await db.doc(getPackDocumentPath(runId)).get();
+  if (!isLeaseAvailable(snapshot, startTime)) return;
+  if ((await estimateActiveRunnerCount(db, runId)) < LARGE_PACK_SIZE) return;
+  const lease = await acquireLease(snapshot, startTime + timing.handOverAfterMs);
+  if (!lease) return;
+
+  const { state, stop } = watchRun(db, runId);
+  try {
+    await publishUntil(startTime + timing.stopAfterMs, lease, state);
+  } finally {
+    stop();
+    await lease.release();
+  }
+}

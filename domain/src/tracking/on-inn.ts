@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { MINUTE_MS } from '../constants';
+import type { Position } from '../geo/position';
+import { getDistanceM } from '../geo/sphere';
+import type { Fix } from './track-point';
+
+const ARRIVAL_RADIUS_M = 150;
+const DEPARTURE_RADIUS_M = 500;
+/** Long enough that a trail which only passes the finish does not stop tracking. */
+const MIN_STAY_MS = 5 * MINUTE_MS;
+
+export const arrivalSchema = z.object({
+  /** A runner counts as `onTrail` only after leaving the start, so that travelling to the run is not a finish. */
+  phase: z.enum(['beforeStart', 'atStart', 'onTrail']),
+  /** When the runner's current stay at a finish began. */
+  arrivedAt: z.number().nullable(),
+});
+export type Arrival = z.infer<typeof arrivalSchema>;
+
+export const INITIAL_ARRIVAL: Arrival = { phase: 'beforeStart', arrivedAt: null };
+
+export interface TrailEnds {
+  start: Position | null;
+  /** The hare's On Inn mark. Without one, the trail is assumed to return to `start`. */
+  onInn: Position | null;
+  startAt: number;
+}
+
+export function updateArrival(arrival: Arrival, { start, onInn, startAt }: TrailEnds, point: Fix): Arrival {
+  if (!start) return arrival;
+  if (arrival.phase === 'onTrail') {
+    const isAtFinish = getDistanceM(onInn ?? start, point) <= ARRIVAL_RADIUS_M;
+    return { phase: 'onTrail', arrivedAt: isAtFinish ? (arrival.arrivedAt ?? point.t) : null };
+  }
+  const distanceM = getDistanceM(start, point);
+  if (distanceM <= ARRIVAL_RADIUS_M) return { phase: 'atStart', arrivedAt: null };
+  const hasDeparted = arrival.phase === 'atStart' && distanceM > DEPARTURE_RADIUS_M && point.t >= startAt;
+  return hasDeparted ? { phase: 'onTrail', arrivedAt: null } : arrival;
+}
+
+export function hasReachedOnInn({ arrivedAt }: Arrival, time: number): boolean {
+  return arrivedAt !== null && time - arrivedAt >= MIN_STAY_MS;
+}

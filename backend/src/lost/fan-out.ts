@@ -2,7 +2,6 @@ import { membershipSchema } from '@packhorn/domain/kennels/membership';
 import { acceptsLostAlerts, buildLostNotification, lostAlertSchema } from '@packhorn/domain/lost/lost-alert';
 import { type Run, runSchema } from '@packhorn/domain/runs/run';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
-import { UNKNOWN_HASH_NAME } from '@packhorn/domain/users/user';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readDocument, readProfile, readQuery } from '../platform/documents';
 import type { BackendContext } from '../platform/services';
@@ -64,7 +63,7 @@ export async function fanOutLostAlert(
       listRecipientIds(db, run, userId),
       readProfile(db, userId),
     ]);
-    const payload = buildLostNotification(runId, userId, profile?.hashName ?? UNKNOWN_HASH_NAME);
+    const payload = buildLostNotification(runId, userId, profile?.hashName);
     if (recipientIds.length > 0) await notifier.send(recipientIds, payload);
   } catch (error) {
     await getDeliveryReference(db, path).delete();

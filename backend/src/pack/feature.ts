@@ -1,5 +1,10 @@
 import { HOUR_MS, TRACKING_OPENS_BEFORE_START_MS } from '@packhorn/domain/constants';
-import { canControlRun, endRunEndpoint, startRunEndpoint } from '@packhorn/domain/pack/run-control';
+import {
+  canControlRun,
+  endRunEndpoint,
+  getRunControl,
+  startRunEndpoint,
+} from '@packhorn/domain/pack/run-control';
 import type { Run } from '@packhorn/domain/runs/run';
 import { getRunStatus, isTrackingOpen } from '@packhorn/domain/runs/run-status';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -25,13 +30,17 @@ const startRun = createHandler(startRunEndpoint, ({ runId }, context) =>
   context.db.runTransaction(async (transaction) => {
     const { db, now } = context;
     const run = await requireControllableRun(context, runId, transaction);
-    const status = getRunStatus(run, now);
-    if (status === 'finished') throw new HttpsError('failed-precondition', 'This run has already ended.');
+    if (getRunStatus(run, now) === 'finished')
+      throw new HttpsError('failed-precondition', 'This run has already ended.');
     if (!isTrackingOpen(run, now)) {
       const hours = TRACKING_OPENS_BEFORE_START_MS / HOUR_MS;
       throw new HttpsError('failed-precondition', `A run can be started at most ${hours} hours early.`);
     }
-    if (status === 'planned') transaction.update(db.doc(`runs/${runId}`), { startedAt: now });
+    if (getRunControl(run, now) === 'start')
+      transaction.update(db.doc(`runs/${runId}`), {
+        startedAt: run.startedAt ?? now,
+        manuallyStartedAt: now,
+      });
     return null;
   }),
 );

@@ -4,8 +4,8 @@ import { HOUR_MS, TRACKING_OPENS_BEFORE_START_MS } from '../constants';
 import { positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
 import type { NotificationPayload } from '../notification';
+import type { TimedPosition } from '../pack/pack-list';
 import { getFinishTime, type RunTimes } from '../runs/run-status';
-import type { Fix } from '../tracking/track-point';
 
 /** Someone can still be out when the run is ended. */
 export const LOST_ALERT_OPEN_AFTER_FINISH_MS = 6 * HOUR_MS;
@@ -42,7 +42,7 @@ export function acceptsLostAlerts(run: RunTimes, now: number): boolean {
 /** Moves `previous` if it is open, and otherwise raises a new alert. */
 export function createLostAlert(
   userId: string,
-  fix: Fix,
+  fix: TimedPosition,
   previous: LostAlert | null,
   now: number,
 ): LostAlert {
@@ -73,10 +73,21 @@ export function mergeLostAlert(stored: LostAlert | null, incoming: LostAlert): L
   return { ...incoming, raisedAt: isReopened ? incoming.at : Math.max(stored.raisedAt, incoming.raisedAt) };
 }
 
+/** A name is undefined while the sender's profile is missing. */
+export function formatLostTitle(hashNames: readonly (string | undefined)[]): string {
+  return hashNames.length > 1
+    ? `${hashNames.length} hashers are lost`
+    : `${hashNames[0] ?? 'A hasher'} is lost`;
+}
+
 /** Holds no position, because a push service and a lock screen both see it. */
-export function buildLostNotification(runId: string, userId: string, hashName: string): NotificationPayload {
+export function buildLostNotification(
+  runId: string,
+  userId: string,
+  hashName: string | undefined,
+): NotificationPayload {
   return {
-    title: `${hashName} is lost`,
+    title: formatLostTitle([hashName]),
     body: 'Open the map to see where they are.',
     path: `/run/${runId}/pack?runnerId=${userId}`,
   };

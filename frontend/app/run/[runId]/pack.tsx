@@ -3,6 +3,8 @@ import { PackScreen } from '@/features/pack/PackScreen';
 import { RunLoader } from '@/features/runs/RunLoader';
 
 export default function PackRoute() {
-  const { runId } = useLocalSearchParams<{ runId: string }>();
-  return <RunLoader runId={runId}>{(run) => <PackScreen run={run} />}</RunLoader>;
+  const { runId, runnerId } = useLocalSearchParams<{ runId: string; runnerId?: string }>();
+  return (
+    <RunLoader runId={runId}>{(run) => <PackScreen run={run} requestedRunnerId={runnerId} />}</RunLoader>
+  );
 }

@@ -14,6 +14,7 @@ export interface ViewportProjection {
   /** Pixels from the map's top left corner. */
   toPixel(position: Position): PixelPoint;
   getDistancePx(from: Position, to: Position): number;
+  isVisible(position: Position): boolean;
 }
 
 export function createViewportProjection({
@@ -44,5 +45,10 @@ export function createViewportProjection({
     return Math.hypot(toPixelPoint.x - fromPixel.x, toPixelPoint.y - fromPixel.y);
   }
 
-  return { size, toPixel, getDistancePx };
+  function isVisible(position: Position): boolean {
+    const { x, y } = toPixel(position);
+    return x >= 0 && y >= 0 && x <= size.width && y <= size.height;
+  }
+
+  return { size, toPixel, getDistancePx, isVisible };
 }

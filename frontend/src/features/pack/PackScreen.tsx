@@ -1,61 +1,126 @@
+import { acceptsLostAlerts } from '@packhorn/domain/lost/lost-alert';
+import { addNearbyOwnPosition, listOverviewPositions } from '@packhorn/domain/pack/overview';
+import { isLocated, isStillOut, type LocatedPackEntry } from '@packhorn/domain/pack/pack-list';
 import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAP_CREDIT_HEIGHT, SceneMap } from '@/components/map/SceneMap';
-import { createStartLayer } from '@/components/map/start-layer';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
-import { useNow } from '@/platform/clock';
-import { useLiveFix } from '@/platform/location/use-live-fix';
 import type { Viewport } from '@/platform/map-scene';
-import { useUserId } from '@/platform/session';
 import { space } from '@/theme';
-import { TrackingButton } from '../tracking/TrackingButton';
+import { LostButton } from '../lost/LostButton';
+import { LostNotice } from '../lost/LostNotice';
+import { LostSheet } from '../lost/LostSheet';
+import { OwnAlertNotice } from '../lost/OwnAlertNotice';
 import { TrackingFigures } from '../tracking/TrackingFigures';
-import { useIsInPack, usePack } from '../tracking/use-pack';
-import { createPackLayer } from './pack-layer';
-import { ToolbarButton } from './ToolbarButton';
+import { useRunnerTrack } from '../tracking/use-runner-track';
+import { ConnectionNotice } from './ConnectionNotice';
+import { MapControls } from './MapControls';
+import { openPackTool } from './pack-routes';
+import { PackMap } from './PackMap';
+import { PackMenu } from './PackMenu';
+import { PackToolbar } from './PackToolbar';
+import { RunnerSheet } from './RunnerSheet';
+import { StatusPill } from './StatusPill';
+import { useLivePack } from './use-live-pack';
+import { usePackCamera } from './use-pack-camera';
 import { usePackExtensions } from './use-pack-extensions';
+import { useRequestedRunner } from './use-requested-runner';
 
-export function PackScreen({ run }: { run: Run }) {
-  const now = useNow();
-  const ownUserId = useUserId();
-  const runners = usePack(run).data ?? [];
-  const isInPack = useIsInPack(run);
-  const fix = useLiveFix();
+interface Props {
+  run: Run;
+  /** A runner to select and bring into view, from a notification or the pack list. */
+  requestedRunnerId?: string;
+}
+
+export function PackScreen({ run, requestedRunnerId }: Props) {
+  const pack = useLivePack(run);
+  const { isInPack, others, fix, ownPosition } = pack;
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const closeMenu = () => setIsMenuOpen(false);
-  const extensions = usePackExtensions({ run, isInPack, fix, viewport, closeMenu });
-  const [camera] = useState(
-    run.start ? { center: run.start, zoom: 15 } : { center: { lat: 0, lng: 0 }, zoom: 1 },
+  const [openSheet, setOpenSheet] = useState<'menu' | 'lost' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const extensions = usePackExtensions({ run, isInPack, fix, viewport, closeMenu: closeSheet });
+  const overviewPositions = listOverviewPositions({ others, ownPosition, start: run.start });
+  const packCamera = usePackCamera({ overviewPositions, ownPosition, viewport });
+
+  const [selectedRunnerId, setSelectedRunnerId] = useState<string | null>(null);
+  const findEntry = (userId?: string | null) =>
+    pack.entries.filter(isLocated).find((entry) => entry.userId === userId);
+  const selectedEntry = findEntry(selectedRunnerId);
+  const selectedTrack = useRunnerTrack(run.id, selectedEntry?.runner?.id ?? null);
+
+  function showRunner({ userId, position }: LocatedPackEntry): void {
+    setSelectedRunnerId(userId);
+    packCamera.fitPositions(addNearbyOwnPosition([position], ownPosition));
+  }
+  useRequestedRunner(findEntry(requestedRunnerId), showRunner);
+
+  const stillOutButton = pack.runners.length > 0 && (
+    <Button
+      variant="link"
+      label={`${pack.entries.filter(isStillOut).length} still out`}
+      onPress={() => openPackTool('pack-list', run.id)}
+    />
   );
 
   return (
-    <Screen title={formatRunTitle(run)} isScrollable={false}>
-      <TrackingFigures run={run} />
+    <Screen title={formatRunTitle(run)} action={stillOutButton} isScrollable={false}>
+      <View style={styles.figures}>
+        <TrackingFigures run={run} />
+      </View>
       <View style={styles.mapArea}>
-        <SceneMap
-          camera={camera}
-          layers={[
-            ...extensions.layers,
-            createStartLayer(run.start),
-            createPackLayer({ runners, start: run.start, now, viewport, ownUserId }),
-          ]}
-          onPress={extensions.onMapPress}
+        <PackMap
+          run={run}
+          pack={pack}
+          packCamera={packCamera}
+          viewport={viewport}
+          extensions={extensions}
+          selectedRunnerId={selectedEntry?.userId ?? null}
+          selectedTrack={selectedTrack.data}
+          onSelectRunner={setSelectedRunnerId}
           onViewportChange={setViewport}
         />
-        <View style={styles.notices}>{extensions.notices}</View>
-        <View style={styles.controls}>{extensions.controls}</View>
+        <View style={styles.notices}>
+          <OwnAlertNotice ownAlert={pack.ownAlert} />
+          <LostNotice
+            runId={run.id}
+            lostEntries={pack.lostEntries.filter(
+              (entry) => entry.userId !== pack.ownUserId && entry !== selectedEntry,
+            )}
+            ownPosition={ownPosition}
+            onSelect={showRunner}
+          />
+          {!selectedEntry && extensions.notices}
+          <ConnectionNotice pack={pack} />
+          {packCamera.isMeMode && <StatusPill icon="navigate" text="Me mode: the pack is hidden" />}
+        </View>
+        {!selectedEntry && (
+          <MapControls
+            packCamera={packCamera}
+            hasOwnPosition={ownPosition !== null}
+            lostButton={
+              acceptsLostAlerts(run, pack.now) && <LostButton onPress={() => setOpenSheet('lost')} />
+            }
+          >
+            {extensions.controls}
+          </MapControls>
+        )}
       </View>
-      <View style={styles.toolbar}>
-        <TrackingButton run={run} />
-        <ToolbarButton icon="ellipsis-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
-      </View>
-      {isMenuOpen && (
-        <Sheet title="PackTrack" onClose={closeMenu}>
-          {extensions.menuRows}
-        </Sheet>
+      {selectedEntry ? (
+        <RunnerSheet
+          run={run}
+          pack={pack}
+          entry={selectedEntry}
+          track={selectedTrack}
+          onFitPositions={packCamera.fitPositions}
+          onClose={() => setSelectedRunnerId(null)}
+        />
+      ) : (
+        <PackToolbar run={run} onOpenMenu={() => setOpenSheet('menu')} />
+      )}
+      {openSheet === 'menu' && <PackMenu onClose={closeSheet}>{extensions.menuRows}</PackMenu>}
+      {openSheet === 'lost' && (
+        <LostSheet runId={run.id} ownAlert={pack.ownAlert} position={ownPosition} onClose={closeSheet} />
       )}
       {extensions.overlays}
     </Screen>
@@ -63,6 +128,7 @@ export function PackScreen({ run }: { run: Run }) {
 }
 
 const styles = StyleSheet.create({
+  figures: { paddingHorizontal: space.gutter },
   mapArea: { flex: 1 },
   notices: {
     position: 'absolute',
@@ -72,12 +138,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'box-none',
   },
-  controls: {
-    position: 'absolute',
-    right: space.md,
-    bottom: MAP_CREDIT_HEIGHT,
-    flexDirection: 'row-reverse',
-    gap: space.sm,
-  },
-  toolbar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
 });

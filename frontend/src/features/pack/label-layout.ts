@@ -4,6 +4,8 @@ export const LABEL_HEIGHT_PX = 20;
 export const LABEL_PADDING_PX = 6;
 export const MAX_LABEL_COUNT = 24;
 
+const MAX_NAME_WIDTH_PX = 124;
+
 /** In order of preference. */
 const LABEL_SIDES = ['top', 'bottom', 'right', 'left'] as const;
 export type LabelSide = (typeof LABEL_SIDES)[number];
@@ -16,7 +18,7 @@ export interface LabelRequest {
   center: PixelPoint;
   dotSize: number;
   labelWidth: number;
-  /** An essential label may cover a dot when no side is free. It never covers another label. */
+  /** An essential label may cover an obstacle when no side is free. It never covers another label. */
   isEssential: boolean;
 }
 
@@ -30,6 +32,10 @@ function estimateCharacterWidth(character: string): number {
 export function estimateTextWidth(text: string): number {
   return Math.ceil([...text].reduce((width, character) => width + estimateCharacterWidth(character), 0));
 }
+
+/** A longer name is cut short with an ellipsis. */
+export const estimateNameWidth = (name: string): number =>
+  Math.min(MAX_NAME_WIDTH_PX, estimateTextWidth(name));
 
 export function getDotRectangle({ center, dotSize }: Pick<LabelRequest, 'center' | 'dotSize'>): Rectangle {
   return { x: center.x - dotSize / 2, y: center.y - dotSize / 2, width: dotSize, height: dotSize };
@@ -61,9 +67,12 @@ function isInside({ x, y, width, height }: Rectangle, mapSize: PixelSize): boole
 }
 
 /** Places labels greedily in the order of `requests`. A label with no free side has no entry. */
-export function placeLabels(requests: readonly LabelRequest[], mapSize: PixelSize): Map<string, LabelSide> {
+export function placeLabels(
+  requests: readonly LabelRequest[],
+  obstacles: readonly Rectangle[],
+  mapSize: PixelSize,
+): Map<string, LabelSide> {
   const sidesById = new Map<string, LabelSide>();
-  const dots = requests.map(getDotRectangle);
   const labels: Rectangle[] = [];
 
   for (const request of requests) {
@@ -71,7 +80,9 @@ export function placeLabels(requests: readonly LabelRequest[], mapSize: PixelSiz
     const candidates = LABEL_SIDES.map((side) => ({ side, area: getLabelRectangle(request, side) })).filter(
       ({ area }) => isInside(area, mapSize) && !labels.some((label) => hasOverlap(area, label)),
     );
-    const freeCandidate = candidates.find(({ area }) => !dots.some((dot) => hasOverlap(area, dot)));
+    const freeCandidate = candidates.find(
+      ({ area }) => !obstacles.some((obstacle) => hasOverlap(area, obstacle)),
+    );
     const placement = freeCandidate ?? (request.isEssential ? candidates[0] : undefined);
     if (!placement) continue;
     sidesById.set(request.id, placement.side);

@@ -1,17 +1,20 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
-import { containsPosition } from '@packhorn/domain/geo/bounds';
 import type { Position } from '@packhorn/domain/geo/position';
 import { formatAge } from '@packhorn/domain/time/format';
 import { findFrontRunner, isStale, type Runner } from '@packhorn/domain/tracking/pack-state';
-import { createViewportProjection } from '@/components/map/viewport-projection';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
+import { createViewportProjection, type ViewportProjection } from '@/components/map/viewport-projection';
 import { getUserColor } from '@/components/user-color';
-import type { Scene, SceneLine, ScenePin, Viewport } from '@/platform/map-scene';
+import type { RenderedPin, Scene, SceneLine, ScenePin, Viewport } from '@/platform/map-scene';
 import { palette } from '@/theme';
 import {
+  estimateNameWidth,
   estimateTextWidth,
+  getDotRectangle,
   getPinGeometry,
   LABEL_PADDING_PX,
   type LabelSide,
+  MAX_LABEL_COUNT,
   placeLabels,
 } from './label-layout';
 import { DOT_SIZES_PX, type RunnerAppearance, type RunnerKind } from './runner-appearance';
@@ -19,10 +22,10 @@ import { DOT_SIZES_PX, type RunnerAppearance, type RunnerKind } from './runner-a
 export const FADED_OPACITY = 0.6;
 /** Each tail is two native polylines, and more than this many only hide the streets. */
 export const MAX_TAIL_COUNT = 40;
+export const GLIDE_DURATION_MS = 2 * SECOND_MS;
 
-const MAX_NAME_WIDTH_PX = 124;
+const OWN_NAME = 'You';
 const TAIL_WIDTH_PX = 3;
-const GLIDE_DURATION_MS = 2 * SECOND_MS;
 /** The user's own dot gets a fix every second. */
 const OWN_GLIDE_DURATION_MS = SECOND_MS;
 /** Runners are drawn above marks and photos. */
@@ -33,16 +36,24 @@ export interface PackSceneOptions {
   runners: readonly Runner[];
   start: Position | null;
   now: number;
-  /** Without one, collisions are unknown and every name is shown. */
+  /** Without one, collisions are unknown and names may overlap. */
   viewport: Viewport | null;
   ownUserId?: string;
+  /** Where to draw the user's dot, whether or not they are among `runners`. It never makes them the front runner. */
+  ownFix?: Fix | null;
   selectedRunnerId?: string | null;
+  /** Runners whom another pin already names. */
+  unlabelledIds?: readonly string[];
+  /** Pins of other layers that names must not cover. */
+  obstacles?: readonly Pick<RenderedPin, 'position' | 'size' | 'anchor'>[];
   /** False for a caller that interpolates positions itself, such as a replay. */
   isGliding?: boolean;
 }
 
+type DrawnRunner = Pick<Runner, 'id' | 'hashName' | 'isHare' | 'activity' | 'position' | 'tail'>;
+
 interface Dot {
-  runner: Runner;
+  runner: DrawnRunner;
   kind: RunnerKind;
   color: string;
   name: string;
@@ -52,30 +63,34 @@ interface Dot {
   priority: number;
 }
 
-function getKind(runner: Runner, isOwn: boolean, isFrontRunner: boolean): RunnerKind {
+function getKind(runner: DrawnRunner, isOwn: boolean, isFrontRunner: boolean): RunnerKind {
   if (isOwn) return 'own';
   if (runner.isHare) return 'hare';
   return isFrontRunner ? 'frontRunner' : 'runner';
 }
 
-function getNote(runner: Runner, now: number): string | null {
+function getNote(runner: DrawnRunner, now: number): string | null {
   if (runner.activity === 'finished') return 'in';
   return isStale(runner, now) ? formatAge(now - runner.position.t) : null;
 }
 
-function getPriority(runner: Runner, kind: RunnerKind, { now, selectedRunnerId }: PackSceneOptions): number {
+function getPriority(
+  runner: DrawnRunner,
+  kind: RunnerKind,
+  { now, selectedRunnerId }: PackSceneOptions,
+): number {
   if (runner.id === selectedRunnerId) return PRIORITIES.selected;
   if (kind !== 'runner') return PRIORITIES[kind];
   if (runner.activity === 'finished') return PRIORITIES.finished;
   return isStale(runner, now) ? PRIORITIES.stale : PRIORITIES.runner;
 }
 
-function createDot(runner: Runner, isFrontRunner: boolean, options: PackSceneOptions): Dot {
+function createDot(runner: DrawnRunner, isFrontRunner: boolean, options: PackSceneOptions): Dot {
   const isOwn = runner.id === options.ownUserId;
   const kind = getKind(runner, isOwn, isFrontRunner);
-  const name = isOwn ? 'You' : runner.hashName;
+  const name = isOwn ? OWN_NAME : runner.hashName;
   const note = getNote(runner, options.now);
-  const nameWidth = Math.min(MAX_NAME_WIDTH_PX, estimateTextWidth(name));
+  const nameWidth = estimateNameWidth(name);
   return {
     runner,
     kind,
@@ -88,17 +103,45 @@ function createDot(runner: Runner, isFrontRunner: boolean, options: PackSceneOpt
   };
 }
 
-function placeDotLabels(dots: Dot[], viewport: Viewport | null): Map<string, LabelSide> {
-  if (!viewport) return new Map(dots.map(({ runner }) => [runner.id, 'top']));
-  const { size, toPixel } = createViewportProjection(viewport);
+function listDrawnRunners({ runners, ownUserId, ownFix }: PackSceneOptions): readonly DrawnRunner[] {
+  if (!ownUserId || !ownFix) return runners;
+  const tracked = runners.find((runner) => runner.id === ownUserId);
+  const tail = tracked && tracked.activity !== 'finished' ? tracked.tail : [];
+  return [
+    ...runners.filter((runner) => runner !== tracked),
+    {
+      id: ownUserId,
+      hashName: OWN_NAME,
+      isHare: tracked?.isHare ?? false,
+      activity: 'moving',
+      position: ownFix,
+      tail,
+    },
+  ];
+}
+
+function placeDotLabels(
+  dots: Dot[],
+  projection: ViewportProjection | null,
+  { unlabelledIds = [], obstacles = [] }: PackSceneOptions,
+): Map<string, LabelSide> {
+  if (!projection) return new Map(dots.slice(0, MAX_LABEL_COUNT).map(({ runner }) => [runner.id, 'top']));
   const requests = dots.map(({ runner, kind, labelWidth, priority }) => ({
     id: runner.id,
-    center: toPixel(runner.position),
+    center: projection.toPixel(runner.position),
     dotSize: DOT_SIZES_PX[kind],
     labelWidth,
     isEssential: priority === PRIORITIES.selected,
   }));
-  return placeLabels(requests, size);
+  const pinRectangles = obstacles.map(({ position, size, anchor }) => {
+    const { x, y } = projection.toPixel(position);
+    return { x: x - anchor.x * size.width, y: y - anchor.y * size.height, ...size };
+  });
+  return placeLabels(
+    requests.filter(({ id }) => !unlabelledIds.includes(id)),
+    [...requests.map(getDotRectangle), ...pinRectangles],
+    projection.size,
+  );
 }
 
 function describeDot({ runner, name, note, isFrontRunner }: Dot): string {
@@ -131,13 +174,16 @@ export function buildPackScene(
 ): Required<Omit<Scene<RunnerAppearance>, 'circles'>> {
   const { runners, start, now, viewport, isGliding = true } = options;
   const frontRunner = start && runners.length > 1 ? findFrontRunner(runners, start, now) : null;
-  const dots = runners.map((runner) => createDot(runner, runner === frontRunner, options));
+  const dots = listDrawnRunners(options).map((runner) =>
+    createDot(runner, runner.id === frontRunner?.id, options),
+  );
+  const projection = viewport && createViewportProjection(viewport);
 
   // Ties are broken by id, so that the same names win from one update to the next.
   const visibleDots = dots
-    .filter(({ runner }) => !viewport || containsPosition(viewport.bounds, runner.position))
+    .filter(({ runner }) => !projection || projection.isVisible(runner.position))
     .sort((a, b) => b.priority - a.priority || (a.runner.id < b.runner.id ? -1 : 1));
-  const labelSides = placeDotLabels(visibleDots, viewport);
+  const labelSides = placeDotLabels(visibleDots, projection, options);
 
   return {
     pins: dots.map((dot) => createPin(dot, labelSides.get(dot.runner.id), isGliding)),

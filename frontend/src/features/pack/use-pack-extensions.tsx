@@ -27,3 +27,5 @@ export function usePackExtensions(context: PackContext) {
     onMapPress: (position: Position) => extensions.forEach((extension) => extension.onMapPress?.(position)),
   };
 }
+
+export type PackExtensions = ReturnType<typeof usePackExtensions>;

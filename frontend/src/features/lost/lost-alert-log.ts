@@ -1,0 +1,55 @@
+import { type LostAlert, lostAlertSchema } from '@packhorn/domain/lost/lost-alert';
+import { z } from 'zod';
+import { createStoredValue, type StoredValue } from '@/platform/storage/stored-value';
+
+const MAX_ANNOUNCED_KEY_COUNT = 500;
+
+export const runAlertSchema = z.object({ runId: z.string(), alert: lostAlertSchema });
+export type RunAlert = z.infer<typeof runAlertSchema>;
+
+const logSchema = z.object({
+  /** The user's own alert as the server last acknowledged it, until they dismiss its resolution. */
+  acknowledged: runAlertSchema.nullable(),
+  /** Other people's alerts that this phone has already announced. */
+  announcedKeys: z.array(z.string()),
+});
+type LostAlertLog = z.infer<typeof logSchema>;
+
+const logsByUserId = new Map<string, StoredValue<LostAlertLog>>();
+
+export function getLostAlertLog(userId: string): StoredValue<LostAlertLog> {
+  const log =
+    logsByUserId.get(userId) ??
+    createStoredValue(`${userId}.lost-alerts`, logSchema, { acknowledged: null, announcedKeys: [] });
+  logsByUserId.set(userId, log);
+  return log;
+}
+
+export function setAcknowledgedAlert(userId: string, acknowledged: RunAlert | null): void {
+  const log = getLostAlertLog(userId);
+  log.set({ ...log.get(), acknowledged });
+}
+
+/** Stays the same when the sender moves the pin. */
+export const getAlertKey = (runId: string, alert: LostAlert): string =>
+  `${runId}/${alert.userId}/${alert.raisedAt}`;
+
+/** The alerts of people other than `userId` that this phone has not announced yet. */
+export function listUnannouncedAlerts(
+  userId: string,
+  runId: string,
+  alerts: readonly LostAlert[],
+): LostAlert[] {
+  const { announcedKeys } = getLostAlertLog(userId).get();
+  return alerts.filter(
+    (alert) => alert.userId !== userId && !announcedKeys.includes(getAlertKey(runId, alert)),
+  );
+}
+
+export function recordAnnouncement(userId: string, runId: string, alert: LostAlert): void {
+  const log = getLostAlertLog(userId);
+  const announcedKeys = [...log.get().announcedKeys, getAlertKey(runId, alert)].slice(
+    -MAX_ANNOUNCED_KEY_COUNT,
+  );
+  log.set({ ...log.get(), announcedKeys });
+}

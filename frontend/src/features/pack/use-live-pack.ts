@@ -1,0 +1,83 @@
+import { SECOND_MS } from '@packhorn/domain/constants';
+import {
+  buildPackList,
+  isLocated,
+  type LocatedPackEntry,
+  type PackEntry,
+} from '@packhorn/domain/pack/pack-list';
+import type { Run } from '@packhorn/domain/runs/run';
+import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
+import { findFrontRunner, type Runner } from '@packhorn/domain/tracking/pack-state';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
+import { useMemo } from 'react';
+import { useNow } from '@/platform/clock';
+import type { Remote } from '@/platform/firebase/remote';
+import { useQuery } from '@/platform/firebase/use-live-data';
+import { useLiveFix } from '@/platform/location/use-live-fix';
+import { useIsOnline } from '@/platform/network/connection';
+import { useUserId } from '@/platform/session';
+import { useIsSustained } from '@/platform/use-is-sustained';
+import { useOpenLostAlerts } from '../lost/open-alerts';
+import { type OwnLostAlert, useOwnLostAlert } from '../lost/use-own-lost-alert';
+import { useProfiles } from '../people/use-profiles';
+import { useIsInPack, usePack } from '../tracking/use-pack';
+
+/** A listener is briefly unconfirmed whenever it starts. */
+const UNCONFIRMED_TIMEOUT_MS = 6 * SECOND_MS;
+const NO_RUNNERS: Runner[] = [];
+
+export interface LivePack {
+  now: number;
+  ownUserId: string;
+  isInPack: boolean;
+  fix: Fix | null;
+  /** The live fix or, until there is one, the last point of the user's unfinished track. */
+  ownPosition: Fix | null;
+  remote: Remote<Runner[]>;
+  runners: Runner[];
+  entries: PackEntry[];
+  /** `entries` without the user. */
+  others: PackEntry[];
+  lostEntries: LocatedPackEntry[];
+  frontRunnerId: string | null;
+  ownAlert: OwnLostAlert;
+  /** True when positions are old because this phone receives nothing, rather than because the runners send nothing. */
+  isSignalLost: boolean;
+}
+
+/** Joins the run's tracks, lost alerts and check-ins, for the map, the list, the radar and the compass. */
+export function useLivePack(run: Run): LivePack {
+  const now = useNow(SECOND_MS);
+  const ownUserId = useUserId();
+  const isInPack = useIsInPack(run);
+  const remote = usePack(run);
+  const runners = remote.data ?? NO_RUNNERS;
+  const members = useQuery(
+    isInPack ? { collection: `runs/${run.id}/packMembers`, schema: packMemberSchema } : null,
+  ).data;
+  const storedAlerts = useOpenLostAlerts(isInPack ? run.id : null);
+  const ownAlert = useOwnLostAlert(run.id);
+  const profiles = useProfiles([ownUserId, ...storedAlerts.map((alert) => alert.userId)]);
+
+  const lists = useMemo(() => {
+    const openAlerts = storedAlerts.filter((alert) => alert.userId !== ownUserId);
+    if (ownAlert.openAlert) openAlerts.push(ownAlert.openAlert);
+    const people = [...(members ?? []), ...openAlerts.flatMap((alert) => profiles.get(alert.userId) ?? [])];
+    const entries = buildPackList({ runners, openAlerts, people, hareIds: run.hareIds, now });
+    return {
+      entries,
+      frontRunnerId: (run.start && findFrontRunner(runners, run.start, now)?.id) ?? null,
+      others: entries.filter((entry) => entry.userId !== ownUserId),
+      lostEntries: entries.filter(isLocated).filter((entry) => entry.status === 'lost'),
+    };
+  }, [runners, storedAlerts, ownAlert.openAlert, members, profiles, run, ownUserId, now]);
+
+  const fix = useLiveFix();
+  const ownRunner = runners.find((runner) => runner.id === ownUserId && runner.activity !== 'finished');
+  const ownPosition = fix ?? ownRunner?.position ?? null;
+
+  const isOnline = useIsOnline();
+  const isUnconfirmed = useIsSustained(remote.isStale || remote.status === 'offline', UNCONFIRMED_TIMEOUT_MS);
+  const isSignalLost = !isOnline || (isUnconfirmed && remote.status !== 'error');
+  return { now, ownUserId, isInPack, fix, ownPosition, remote, runners, ...lists, ownAlert, isSignalLost };
+}

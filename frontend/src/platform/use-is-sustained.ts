@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** True once `condition` has held for `durationMs` without a break. */
+export function useIsSustained(condition: boolean, durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  if (!condition && hasElapsed) setHasElapsed(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [condition, durationMs]);
+  return condition && hasElapsed;
+}

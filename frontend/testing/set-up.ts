@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));
 jest.mock('expo-secure-store', () => require('./fakes/expo-secure-store'));
 jest.mock('expo-location', () => require('./fakes/expo-location'));
+jest.mock('expo-sensors', () => require('./fakes/expo-sensors'));
 jest.mock('expo-task-manager', () => require('./fakes/expo-task-manager'));
 jest.mock('expo-notifications', () => require('./fakes/expo-notifications'));
 jest.mock('react-native-maps', () => require('./fakes/react-native-maps'));

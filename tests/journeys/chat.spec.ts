@@ -1,4 +1,5 @@
 import { getDirectChatId, getKennelChatId } from '../../domain/src/chat/chat';
+import { MESSAGE_PAGE_SIZE } from '../../domain/src/chat/message';
 import { admin, factory } from '../support/backend';
 import { expect, expectAccessible, setOffline, test } from '../support/devices';
 
@@ -90,4 +91,22 @@ test("an RSVP opens the run's chat", async ({ openDevice }) => {
   await page.getByRole('button', { name: 'RSVP' }).click();
 
   await expect(page.getByText('No messages yet')).toBeVisible();
+});
+
+test('scrolling up loads older messages', async ({ openDevice }) => {
+  const { user, path, messages } = await createKennelChat();
+  // One write at a time, because the emulator starts a process for each concurrent trigger.
+  for (let index = 0; index <= MESSAGE_PAGE_SIZE; index++) {
+    const { id } = await messages.add({ userId: user.id, body: `Message ${index}\nOn on`, at: Date.now() });
+    await expect
+      .poll(async () => (await messages.parent.get()).get('lastMessage.id'), { intervals: [50] })
+      .toBe(id);
+  }
+  const page = await openDevice({ user, path });
+  await page.getByText(`Message ${MESSAGE_PAGE_SIZE}`).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -300);
+    await expect(page.getByText('Message 0')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 20_000 });
 });

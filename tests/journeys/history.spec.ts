@@ -48,7 +48,7 @@ test('"I was there" adds a run to the history, and Undo removes it', async ({ op
   await page.getByRole('button', { name: 'I was there' }).click();
   await expect(page.getByText('You were there')).toBeVisible();
   await page.goto('/history');
-  await expect(page.getByTestId('total-runs')).toHaveText('1Runs');
+  await expect(page.getByTestId('total-runs')).toHaveText('1Run');
 
   await page.getByText(run.title).click();
   await page.getByRole('button', { name: 'Undo' }).click();

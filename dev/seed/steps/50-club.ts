@@ -101,6 +101,7 @@ async function seedHistory(context: SeedContext): Promise<void> {
 export async function runSeedStep(context: SeedContext): Promise<void> {
   await Promise.all([
     seedChats(context),
+    context.factory.createRsvp(DEMO_LIVE_RUN_ID, 'hasher'),
     seedHistory(context),
     context.factory.saveDocument('songs', KENNEL_SONG),
     context.factory.saveDocument('priorRuns', {

@@ -18,6 +18,8 @@ interface Props {
   title: string;
   avatar: ReactNode;
   isGroup: boolean;
+  /** A run's date, shown while there is no message to preview. */
+  dateText?: string;
   /** Null for a chat without messages, and undefined until that is known. */
   lastMessage: Message | null | undefined;
 }
@@ -28,7 +30,7 @@ function formatMessageTime(timestamp: number): string {
   return date.format(date.isSame(getNow(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
-export function ChatRow({ chatId, title, avatar, isGroup, lastMessage }: Props) {
+export function ChatRow({ chatId, title, avatar, isGroup, dateText, lastMessage }: Props) {
   const userId = useUserId();
   const readAt = useReadTimes()[chatId];
   const pendingMessage = usePendingMessages().get(chatId);
@@ -38,7 +40,8 @@ export function ChatRow({ chatId, title, avatar, isGroup, lastMessage }: Props) 
 
   function getPreview(): string {
     if (pendingMessage) return `Not sent yet: ${pendingMessage.body}`;
-    if (!lastMessage) return lastMessage === null ? 'No messages yet' : '…';
+    if (lastMessage === undefined) return dateText ?? '…';
+    if (lastMessage === null) return dateText ? `${dateText} · No messages` : 'No messages yet';
     if (isAuthorBlocked) return 'Message from a blocked hasher';
     if (lastMessage.userId === userId) return `You: ${lastMessage.body}`;
     const author = profiles.get(lastMessage.userId);

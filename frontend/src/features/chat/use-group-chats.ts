@@ -1,13 +1,12 @@
 import { getKennelChatId, getRunChatId } from '@packhorn/domain/chat/chat';
 import { indexById } from '@packhorn/domain/collections';
+import { MINUTE_MS } from '@packhorn/domain/constants';
 import { formatRunTitle, type Run, runSchema } from '@packhorn/domain/runs/run';
 import { getFinishTime } from '@packhorn/domain/runs/run-status';
-import type { IconName } from '@/components/ui/Icon';
 import { useNow } from '@/platform/clock';
 import { createDocumentLookup } from '@/platform/firebase/document-lookup';
 import { mapRemote, type Remote } from '@/platform/firebase/remote';
 import { useUserId } from '@/platform/session';
-import { MINUTE_MS } from '@packhorn/domain/constants';
 import { useHistory } from '../history/use-history';
 import { useKennels } from '../kennels/use-kennels';
 import { useFollowedKennelIds } from '../memberships/use-memberships';
@@ -19,7 +18,8 @@ const HISTORY_MAX_AGE_MS = 5 * MINUTE_MS;
 export interface GroupChat {
   id: string;
   title: string;
-  icon: IconName;
+  /** Null for a kennel's chat. */
+  run: RunSummary | null;
 }
 
 export interface GroupChatSection {
@@ -27,7 +27,7 @@ export interface GroupChatSection {
   data: GroupChat[];
 }
 
-type RunSummary = Pick<Run, 'id' | 'title' | 'number' | 'startAt' | 'finishedAt'>;
+type RunSummary = Pick<Run, 'id' | 'title' | 'number' | 'startAt' | 'finishedAt' | 'tz'>;
 
 const useRunLookup = createDocumentLookup('runs', runSchema);
 
@@ -44,7 +44,7 @@ function useOwnRuns(): RunSummary[] {
 }
 
 function buildRunChat(run: RunSummary): GroupChat {
-  return { id: getRunChatId(run.id), title: formatRunTitle(run), icon: 'footsteps' };
+  return { id: getRunChatId(run.id), title: formatRunTitle(run), run };
 }
 
 /** The user's group chats, in sections. An empty section is left out. */
@@ -58,7 +58,7 @@ export function useGroupChats(): Remote<GroupChatSection[]> {
     const kennelChats = kennelIds.map((kennelId): GroupChat => ({
       id: getKennelChatId(kennelId),
       title: kennels.get(kennelId)?.name ?? 'Kennel chat',
-      icon: 'home',
+      run: null,
     }));
     const upcomingRuns = runs.filter((run) => now < getFinishTime(run));
     const pastRuns = runs.filter((run) => now >= getFinishTime(run)).reverse();

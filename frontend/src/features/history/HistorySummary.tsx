@@ -48,8 +48,16 @@ export function HistorySummary({ history, now }: { history: History; now: number
   return (
     <>
       <View style={styles.tiles}>
-        <StatTile testID="total-runs" value={formatNumber(runs.length)} label="Runs" />
-        <StatTile testID="total-kennels" value={formatNumber(kennelTotals.length)} label="Kennels" />
+        <StatTile
+          testID="total-runs"
+          value={formatNumber(runs.length)}
+          label={runs.length === 1 ? 'Run' : 'Runs'}
+        />
+        <StatTile
+          testID="total-kennels"
+          value={formatNumber(kennelTotals.length)}
+          label={kennelTotals.length === 1 ? 'Kennel' : 'Kennels'}
+        />
         <StatTile testID="total-hared" value={formatNumber(countHaredRuns(runs))} label="Hared" />
       </View>
       {runs.length > 0 && (

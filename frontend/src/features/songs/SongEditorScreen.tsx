@@ -9,6 +9,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { askConfirmation } from '@/components/ui/confirm';
 import { DocumentScreen } from '@/components/ui/DocumentScreen';
@@ -21,7 +22,6 @@ import { callApi } from '@/platform/firebase/call-api';
 import { mapRemote } from '@/platform/firebase/remote';
 import { useAction } from '@/platform/use-action';
 import { useKennelSongs } from './use-songs';
-import { StyleSheet } from 'react-native';
 
 function SongForm({ kennelId, song }: { kennelId: string; song?: Song }) {
   const [songId] = useState(() => song?.id ?? randomUUID());

@@ -1,34 +1,26 @@
-import type { Bounds } from '@packhorn/domain/geo/bounds';
-import { fitBounds, getVisibleBounds, type PixelSize } from '@packhorn/domain/geo/mercator';
+import { getVisibleBounds, type PixelSize } from '@packhorn/domain/geo/mercator';
 import type { Position } from '@packhorn/domain/geo/position';
-import { createContext, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import type {
-  CameraOptions,
-  CameraPosition,
-  MapRenderer,
-  RenderedPin,
-  MapTheme,
-  Viewport,
-} from '@/platform/map-scene';
-import { mapPalette, space } from '@/theme';
-import { useIsMotionReduced } from '../ui/use-is-motion-reduced';
+import type { CameraPosition, MapRenderer, MapTheme, RenderedPin, Viewport } from '@/platform/map-scene';
+import { mapPalette } from '@/theme';
 import type { MapLayer } from './map-layer';
 import { ViewportRefContext } from './use-glide';
+import { type MapCamera, useMapCamera } from './use-map-camera';
+
+export type { MapCamera };
 
 /** The strip along the map's bottom edge that holds Google's logo and the credit. Nothing may cover it. */
 export const MAP_CREDIT_HEIGHT = 34;
-
-const MAX_FIT_ZOOM = 17;
-const DEFAULT_PADDING = { x: space.huge, y: space.huge };
-
-interface BoundsCamera extends CameraOptions {
-  bounds: Bounds;
-  padding?: { x: number; y: number };
-  maxZoom?: number;
-}
-
-export type MapCamera = CameraPosition | BoundsCamera;
 
 export const MapRendererContext = createContext<MapRenderer | null>(null);
 
@@ -45,20 +37,6 @@ interface Props {
   onViewportChange?: (viewport: Viewport) => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-}
-
-function fitCamera(camera: BoundsCamera, { width, height }: PixelSize): CameraPosition {
-  const { bounds, padding = DEFAULT_PADDING, maxZoom = MAX_FIT_ZOOM, ...options } = camera;
-  const innerSize = {
-    width: Math.max(width / 4, width - 2 * padding.x),
-    height: Math.max(height / 4, height - 2 * padding.y),
-  };
-  return { ...options, ...fitBounds(bounds, innerSize, maxZoom) };
-}
-
-function resolveCamera(camera: MapCamera, size: PixelSize): CameraPosition {
-  const position = 'bounds' in camera ? fitCamera(camera, size) : camera;
-  return useIsMotionReduced.getState() ? { ...position, glideDurationMs: 0 } : position;
 }
 
 function usePinPressHandler(pins: RenderedPin[]): (pinId: string) => void {
@@ -78,10 +56,7 @@ function SizedMap({
   isInteractive = true,
   ...handlers
 }: Props & { Renderer: MapRenderer; size: PixelSize }) {
-  // Resolved once per camera object, so that a resize does not undo the user's panning.
-  const [resolved, setResolved] = useState(() => ({ camera, position: resolveCamera(camera, size) }));
-  if (resolved.camera !== camera) setResolved({ camera, position: resolveCamera(camera, size) });
-
+  const { position: cameraPosition, releaseFit } = useMapCamera(camera, size);
   const pins = layers.flatMap((layer) => layer.pins);
   const handlePinPress = usePinPressHandler(pins);
   const viewportRef = useRef<Viewport | null>(null);
@@ -92,19 +67,28 @@ function SizedMap({
     handlers.onViewportChange?.(viewportRef.current);
   }
 
+  function handleUserPan(): void {
+    releaseFit();
+    handlers.onUserPan?.();
+  }
+
+  // A resize changes the visible bounds without moving the camera.
+  const handleResize = useEffectEvent(() => viewportRef.current && handleCameraIdle(viewportRef.current));
+  useEffect(() => void handleResize(), [size]);
+
   return (
     <ViewportRefContext value={viewportRef}>
       <Renderer
         pins={pins}
         lines={layers.flatMap((layer) => layer.lines)}
         circles={layers.flatMap((layer) => layer.circles)}
-        camera={resolved.position}
+        camera={cameraPosition}
         size={size}
         theme={theme}
         isInteractive={isInteractive}
         onPress={(position) => handlers.onPress?.(position)}
         onPinPress={handlePinPress}
-        onUserPan={() => handlers.onUserPan?.()}
+        onUserPan={handleUserPan}
         onCameraIdle={handleCameraIdle}
       />
     </ViewportRefContext>

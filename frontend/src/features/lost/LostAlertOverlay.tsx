@@ -1,34 +1,29 @@
-import { formatLostTitle, type LostAlert } from '@packhorn/domain/lost/lost-alert';
+import { formatLostTitle } from '@packhorn/domain/lost/lost-alert';
 import type { Run } from '@packhorn/domain/runs/run';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
-import { playWarningHaptic } from '@/platform/haptics';
+import { reportError } from '@/platform/crash-reports';
 import { useUserId } from '@/platform/session';
 import { sizes, space } from '@/theme';
 import { useProfiles } from '../people/use-profiles';
 import { useRun } from '../runs/use-runs';
 import { useIsInPack } from '../tracking/use-pack';
-import { getAlertKey, listUnannouncedAlerts, recordAnnouncement } from './lost-alert-log';
+import { announceAlerts } from './announce-alerts';
+import { getAlertKey } from './lost-alert-log';
 import { LostBanner } from './LostBanner';
 import { useOpenLostAlerts } from './open-alerts';
 import { useWatchedRunIds } from './use-watched-run-ids';
 
-function announceNewAlerts(userId: string, runId: string, alerts: LostAlert[]): void {
-  const newAlerts = listUnannouncedAlerts(userId, runId, alerts);
-  // In the background, the location task announces them with a notification instead.
-  if (newAlerts.length === 0 || AppState.currentState !== 'active') return;
-  newAlerts.forEach((alert) => recordAnnouncement(userId, runId, alert));
-  playWarningHaptic();
-  AccessibilityInfo.announceForAccessibility('A hasher is lost');
-}
-
 function RunAlertBanner({ run }: { run: Run }) {
   const userId = useUserId();
   const openAlerts = useOpenLostAlerts(useIsInPack(run) ? run.id : null);
-  useEffect(() => announceNewAlerts(userId, run.id, openAlerts), [userId, run.id, openAlerts]);
+  useEffect(
+    () => void announceAlerts(userId, run.id, openAlerts).catch(reportError),
+    [userId, run.id, openAlerts],
+  );
 
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
   const alerts = openAlerts.filter(

@@ -34,22 +34,11 @@ export function setAcknowledgedAlert(userId: string, acknowledged: RunAlert | nu
 export const getAlertKey = (runId: string, alert: LostAlert): string =>
   `${runId}/${alert.userId}/${alert.raisedAt}`;
 
-/** The alerts of people other than `userId` that this phone has not announced yet. */
-export function listUnannouncedAlerts(
-  userId: string,
-  runId: string,
-  alerts: readonly LostAlert[],
-): LostAlert[] {
-  const { announcedKeys } = getLostAlertLog(userId).get();
-  return alerts.filter(
-    (alert) => alert.userId !== userId && !announcedKeys.includes(getAlertKey(runId, alert)),
-  );
-}
-
-export function recordAnnouncement(userId: string, runId: string, alert: LostAlert): void {
+/** Returns true only the first time that it is called with `alertKey`, also across restarts. */
+export function claimAnnouncement(userId: string, alertKey: string): boolean {
   const log = getLostAlertLog(userId);
-  const announcedKeys = [...log.get().announcedKeys, getAlertKey(runId, alert)].slice(
-    -MAX_ANNOUNCED_KEY_COUNT,
-  );
-  log.set({ ...log.get(), announcedKeys });
+  const { announcedKeys } = log.get();
+  if (announcedKeys.includes(alertKey)) return false;
+  log.set({ ...log.get(), announcedKeys: [...announcedKeys, alertKey].slice(-MAX_ANNOUNCED_KEY_COUNT) });
+  return true;
 }

@@ -1,18 +1,15 @@
 import { HOUR_MS, SECOND_MS } from '@packhorn/domain/constants';
-import { buildLostNotification } from '@packhorn/domain/lost/lost-alert';
-import { profileSchema } from '@packhorn/domain/users/user';
-import { doc, type Firestore, getDoc } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import { getNow } from '@/platform/clock';
-import { fetchQuery, parseSnapshot } from '@/platform/firebase/query-spec';
+import { fetchQuery } from '@/platform/firebase/query-spec';
 import type { FixConsumer } from '@/platform/location/background-location';
-import { showLocalNotification } from '@/platform/notifications/local-notifications';
+import { isOnline } from '@/platform/network/connection';
 import { getLaneSender } from '@/platform/outbox/outbox';
 import { getServices } from '@/platform/services';
 import { useSession } from '@/platform/session';
 import { getTrackedRunId } from '../tracking/use-tracked-run-id';
+import { announceAlerts } from './announce-alerts';
 import { lostAlertLane } from './lost-alert-lane';
-import { getAlertKey, listUnannouncedAlerts, recordAnnouncement } from './lost-alert-log';
 import { getOpenAlertsQuery } from './open-alerts';
 
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
@@ -20,12 +17,7 @@ const MAX_BACKGROUND_RETRY_MS = 2 * HOUR_MS;
 
 let lastPolledAt = 0;
 
-async function fetchHashName(db: Firestore, userId: string): Promise<string | undefined> {
-  const snapshot = await getDoc(doc(db, 'users', userId));
-  return snapshot.exists() ? parseSnapshot(snapshot, profileSchema).hashName : undefined;
-}
-
-/** Raises a local notification for each new alert while the phone tracks with the app in the background. */
+/** Looks for alerts while the phone tracks in a pocket, where a headless start has no listener. */
 export const alertPollingConsumer: FixConsumer = {
   isActive: () => getTrackedRunId() !== null,
   handleFixes() {},
@@ -33,16 +25,11 @@ export const alertPollingConsumer: FixConsumer = {
     const runId = getTrackedRunId();
     const { userId } = useSession.getState();
     const isDue = Math.abs(Date.now() - lastPolledAt) >= POLL_INTERVAL_MS;
-    if (!runId || !userId || !isDue || AppState.currentState === 'active') return;
+    if (!runId || !userId || !isDue || !isOnline() || AppState.currentState === 'active') return;
     lastPolledAt = Date.now();
 
-    const { db } = getServices().firebase;
-    const alerts = await fetchQuery(db, getOpenAlertsQuery(runId));
-    for (const alert of listUnannouncedAlerts(userId, runId, alerts)) {
-      const payload = buildLostNotification(runId, alert.userId, await fetchHashName(db, alert.userId));
-      await showLocalNotification(getAlertKey(runId, alert), payload);
-      recordAnnouncement(userId, runId, alert);
-    }
+    const alerts = await fetchQuery(getServices().firebase.db, getOpenAlertsQuery(runId));
+    await announceAlerts(userId, runId, alerts);
   },
 };
 

@@ -78,8 +78,7 @@ export function PackMap({
   function handleMapPress(position: Position): void {
     const pin = viewport && findPressedPin(packLayer.pins, position, viewport);
     if (pin) pin.onPress?.();
-    else if (selectedRunnerId) onSelectRunner(null);
-    else extensions.onMapPress(position);
+    else onSelectRunner(null);
   }
 
   return (
@@ -87,7 +86,7 @@ export function PackMap({
       camera={packCamera.camera}
       theme={theme}
       layers={[...extensions.layers, ...trackLayers, startLayer, packLayer, lostLayer]}
-      onPress={handleMapPress}
+      onPress={extensions.onMapPress ?? handleMapPress}
       onUserPan={packCamera.handleUserPan}
       onViewportChange={props.onViewportChange}
     />

@@ -53,6 +53,14 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
     setSelectedRunnerId(userId);
     packCamera.fitPositions(addNearbyOwnPosition([position], ownPosition));
   }
+
+  function selectRunner(runnerId: string | null): void {
+    setSelectedRunnerId(runnerId);
+    if (!runnerId) packCamera.leaveSelection();
+  }
+
+  // Someone who was on the map only through their alert leaves it when that is resolved.
+  if (selectedRunnerId && !selectedEntry) selectRunner(null);
   useRequestedRunner(findEntry(requestedRunnerId), showRunner);
 
   const stillOutButton = pack.runners.length > 0 && (
@@ -75,9 +83,9 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
           packCamera={packCamera}
           viewport={viewport}
           extensions={extensions}
-          selectedRunnerId={selectedEntry?.userId ?? null}
+          selectedRunnerId={selectedRunnerId}
           selectedTrack={selectedTrack.data}
-          onSelectRunner={setSelectedRunnerId}
+          onSelectRunner={selectRunner}
           onViewportChange={setViewport}
         />
         <View style={styles.notices}>
@@ -113,7 +121,7 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
           entry={selectedEntry}
           track={selectedTrack}
           onFitPositions={packCamera.fitPositions}
-          onClose={() => setSelectedRunnerId(null)}
+          onClose={() => selectRunner(null)}
         />
       ) : (
         <PackToolbar run={run} onOpenMenu={() => setOpenSheet('menu')} />

@@ -26,5 +26,6 @@ export interface PackExtension {
   menuRows?: ReactNode;
   /** The feature's own sheets. */
   overlay?: ReactNode;
+  /** Takes every press on the map for as long as it is set. */
   onMapPress?: (position: Position) => void;
 }

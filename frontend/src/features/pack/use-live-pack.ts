@@ -21,6 +21,7 @@ import { useOpenLostAlerts } from '../lost/open-alerts';
 import { type OwnLostAlert, useOwnLostAlert } from '../lost/use-own-lost-alert';
 import { useProfiles } from '../people/use-profiles';
 import { useIsInPack, usePack } from '../tracking/use-pack';
+import { useRecentFix } from './use-recent-fix';
 
 /** A listener is briefly unconfirmed whenever it starts. */
 const UNCONFIRMED_TIMEOUT_MS = 6 * SECOND_MS;
@@ -31,7 +32,7 @@ export interface LivePack {
   ownUserId: string;
   isInPack: boolean;
   fix: Fix | null;
-  /** The live fix or, until there is one, the last point of the user's unfinished track. */
+  /** The live fix or, until there is one, a recent fix or the last point of the user's unfinished track. */
   ownPosition: Fix | null;
   remote: Remote<Runner[]>;
   runners: Runner[];
@@ -74,7 +75,7 @@ export function useLivePack(run: Run): LivePack {
 
   const fix = useLiveFix();
   const ownRunner = runners.find((runner) => runner.id === ownUserId && runner.activity !== 'finished');
-  const ownPosition = fix ?? ownRunner?.position ?? null;
+  const ownPosition = useRecentFix(fix, now) ?? ownRunner?.position ?? null;
 
   const isOnline = useIsOnline();
   const isUnconfirmed = useIsSustained(remote.isStale || remote.status === 'offline', UNCONFIRMED_TIMEOUT_MS);

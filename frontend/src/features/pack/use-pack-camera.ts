@@ -7,8 +7,9 @@ import type { MapCamera } from '@/components/map/SceneMap';
 import type { Viewport } from '@/platform/map-scene';
 
 const WORLD_CAMERA = { center: { lat: 0, lng: 0 }, zoom: 1 };
-/** Keeps dots clear of the notices and the controls. */
-const FIT_PADDING = { x: 48, y: 76 };
+/** Keeps dots clear of one notice and the row of controls. */
+const OVERVIEW_PADDING = { x: 28, y: 60, bottom: 100 };
+const SELECTION_PADDING = { x: 72, y: 64, bottom: 44 };
 const ME_MODE_ZOOM = 16.5;
 /** Shorter than the interval between fixes, so that the camera comes to rest and reports its viewport. */
 const FOLLOW_DURATION_MS = 900;
@@ -17,7 +18,7 @@ const RESUME_FOLLOWING_AFTER_MS = 8 * SECOND_MS;
 type CameraMode =
   | { name: 'overview'; bounds: Bounds | null }
   | { name: 'following'; zoom: number }
-  | { name: 'fixed'; camera: MapCamera };
+  | { name: 'selection' | 'panned'; camera: MapCamera };
 
 export interface PackCamera {
   camera: MapCamera;
@@ -26,6 +27,8 @@ export interface PackCamera {
   isMeMode: boolean;
   fitPack(): void;
   fitPositions(positions: readonly Position[]): void;
+  /** Undoes `fitPositions`, unless the user has moved the map since. */
+  leaveSelection(): void;
   toggleMeMode(): void;
   handleUserPan(): void;
 }
@@ -38,10 +41,11 @@ interface CameraInputs {
 
 function createCamera(mode: CameraMode, followedPosition: Position | null): MapCamera {
   switch (mode.name) {
-    case 'fixed':
+    case 'selection':
+    case 'panned':
       return mode.camera;
     case 'overview':
-      return mode.bounds ? { bounds: mode.bounds, padding: FIT_PADDING } : WORLD_CAMERA;
+      return mode.bounds ? { bounds: mode.bounds, padding: OVERVIEW_PADDING } : WORLD_CAMERA;
     case 'following':
       return followedPosition
         ? { center: followedPosition, zoom: mode.zoom, glideDurationMs: FOLLOW_DURATION_MS }
@@ -69,7 +73,7 @@ export function usePackCamera({ overviewPositions, ownPosition, viewport }: Came
 
   // A gesture only pauses Me mode, which then follows again at the zoom that the user chose.
   useEffect(() => {
-    if (!isMeMode || mode.name !== 'fixed') return;
+    if (!isMeMode || mode.name !== 'panned') return;
     const zoom = viewport?.zoom ?? ME_MODE_ZOOM;
     const timer = setTimeout(() => setMode({ name: 'following', zoom }), RESUME_FOLLOWING_AFTER_MS);
     return () => clearTimeout(timer);
@@ -84,13 +88,16 @@ export function usePackCamera({ overviewPositions, ownPosition, viewport }: Came
       const bounds = getBounds(positions);
       if (!bounds) return;
       setIsMeMode(false);
-      setMode({ name: 'fixed', camera: { bounds, padding: FIT_PADDING } });
+      setMode({ name: 'selection', camera: { bounds, padding: SELECTION_PADDING } });
+    },
+    leaveSelection() {
+      if (mode.name === 'selection') fitPack();
     },
     toggleMeMode() {
       if (isMeMode) return fitPack();
       setIsMeMode(true);
       setMode({ name: 'following', zoom: ME_MODE_ZOOM });
     },
-    handleUserPan: () => setMode({ name: 'fixed', camera }),
+    handleUserPan: () => setMode({ name: 'panned', camera }),
   };
 }

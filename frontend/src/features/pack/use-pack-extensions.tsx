@@ -1,4 +1,3 @@
-import type { Position } from '@packhorn/domain/geo/position';
 import { Fragment } from 'react';
 import { useMarksExtension } from '../marks/use-marks-extension';
 import { usePhotosExtension } from '../photos/use-photos-extension';
@@ -24,7 +23,7 @@ export function usePackExtensions(context: PackContext) {
     // Reversed, so that tracking's destructive row comes last.
     menuRows: collectNodes('menuRows').reverse(),
     overlays: collectNodes('overlay'),
-    onMapPress: (position: Position) => extensions.forEach((extension) => extension.onMapPress?.(position)),
+    onMapPress: extensions.find((extension) => extension.onMapPress)?.onMapPress,
   };
 }
 

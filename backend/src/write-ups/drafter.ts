@@ -1,3 +1,15 @@
+export interface DraftRequest {
+  kennelName: string;
+  houseStyle: string;
+  runTitle: string;
+  /** YYYY-MM-DD at the start. */
+  date: string;
+  startName: string;
+  hareNames: string[];
+  notes: string;
+}
+
 export interface WriteUpDrafter {
-  draftWriteUp(request: { notes: string; houseStyle: string }): Promise<string>; // SLOT
+  /** Resolves to plain text, and rejects on any failure. */
+  draftWriteUp(request: DraftRequest): Promise<string>;
 }

@@ -1,0 +1,3 @@
+match /products/{productId} {
+  allow read: if isSignedIn();
+}

@@ -1,3 +1,4 @@
 import type { AppFeature } from '@/platform/feature';
+import { RunNoticeOverlay } from './RunNoticeOverlay';
 
-export const officersFeature: AppFeature = {}; // SLOT
+export const officersFeature: AppFeature = { Overlay: RunNoticeOverlay };

@@ -27,14 +27,13 @@ const setRevealMode = createHandler(setRevealModeEndpoint, ({ runId, revealMode 
   });
 });
 
-const uncoverReachedTrail = createHandler(uncoverTrailEndpoint, async ({ runId }, context) => {
+const uncoverReachedTrail = createHandler(uncoverTrailEndpoint, async ({ runId, since }, context) => {
   const { db, caller, now } = context;
   const [run, { revealMode }] = await Promise.all([requireRun(db, runId), readTrailState(db, runId)]);
   await requirePackAccess(context, run);
   const isHare = run.hareIds.includes(caller.userId);
-  if (!isHare && getTrailAccess(run, revealMode, now) === 'uncovered')
-    await uncoverTrail(db, run, caller.userId, now);
-  return null;
+  if (isHare || getTrailAccess(run, revealMode, now) !== 'uncovered') return { isNearFront: false };
+  return uncoverTrail(db, { run, userId: caller.userId, since, now });
 });
 
 const releaseConcealedHares = createHandler(releaseConcealedHaresEndpoint, async ({ runId }, context) => {

@@ -1,12 +1,12 @@
 import { indexById } from '@packhorn/domain/collections';
-import { markSchema } from '@packhorn/domain/marks/mark';
+import { type Mark, markSchema } from '@packhorn/domain/marks/mark';
 import type { Run } from '@packhorn/domain/runs/run';
-import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
-import { decodeTrackPoints } from '@packhorn/domain/tracking/track-codec';
+import { decodeChunk, trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { measurePath } from '@packhorn/domain/trail/measured-path';
 import {
   advanceReachedOffset,
   isMarkReached,
+  isNearFront,
   type LineProgress,
   MAX_USABLE_ACCURACY_M,
   type RunnerProgress,
@@ -21,22 +21,30 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { readQuery } from '../platform/documents';
 
-/** Ten minutes of track, which covers a stretch without signal. */
-const RECENT_CHUNK_COUNT = 5;
 /** Smaller advances are GPS noise and are not worth a write to every viewer. */
 const MIN_ADVANCE_M = 5;
 
-async function readRunnerProgress(db: Firestore, runId: string, userId: string): Promise<RunnerProgress> {
+interface UncoverRequest {
+  run: Run;
+  userId: string;
+  since: number;
+  now: number;
+}
+
+async function readRunnerProgress(
+  db: Firestore,
+  { run, userId, since }: UncoverRequest,
+): Promise<RunnerProgress> {
   const chunks = await readQuery(
     db
-      .collection(`runs/${runId}/trackPoints`)
+      .collection(`runs/${run.id}/trackPoints`)
       .where('userId', '==', userId)
-      .orderBy('endAt', 'desc')
-      .limit(RECENT_CHUNK_COUNT),
+      .where('endAt', '>=', since)
+      .orderBy('endAt', 'desc'),
     trackChunkSchema,
   );
   const points = chunks
-    .flatMap((chunk) => decodeTrackPoints(chunk.points))
+    .flatMap(decodeChunk)
     .filter((point) => point.accuracy <= MAX_USABLE_ACCURACY_M)
     .sort((a, b) => a.t - b.t);
   return { points, distanceM: chunks[0]?.distanceM ?? 0 };
@@ -66,10 +74,21 @@ function uncoverLines(db: Firestore, run: Run, runner: RunnerProgress, now: numb
   });
 }
 
-/** Publishes the parts of a hidden trail that the uploaded track of `userId` has reached. */
-export async function uncoverTrail(db: Firestore, run: Run, userId: string, now: number): Promise<void> {
-  const runner = await readRunnerProgress(db, run.id, userId);
-  if (runner.points.length === 0) return;
+async function uncoverMarks(db: Firestore, runId: string, marks: Mark[], now: number): Promise<void> {
+  if (marks.length === 0) return;
+  const batch = db.batch();
+  marks.forEach(({ id }) => batch.update(db.doc(`runs/${runId}/marks/${id}`), { uncoveredAt: now }));
+  await batch.commit();
+}
+
+/** Publishes the parts of a hidden trail that the uploaded track of `userId` has reached from `since` on. */
+export async function uncoverTrail(
+  db: Firestore,
+  request: UncoverRequest,
+): Promise<{ isNearFront: boolean }> {
+  const { run, now } = request;
+  const runner = await readRunnerProgress(db, request);
+  if (runner.points.length === 0) return { isNearFront: false };
 
   const [lines, officialMarks] = await Promise.all([
     uncoverLines(db, run, runner, now),
@@ -78,8 +97,6 @@ export async function uncoverTrail(db: Firestore, run: Run, userId: string, now:
   const reachedMarks = officialMarks.filter(
     (mark) => !isMarkVisible(mark, 'uncovered') && isMarkReached(mark, lines, runner),
   );
-  if (reachedMarks.length === 0) return;
-  const batch = db.batch();
-  reachedMarks.forEach(({ id }) => batch.update(db.doc(`runs/${run.id}/marks/${id}`), { uncoveredAt: now }));
-  await batch.commit();
+  await uncoverMarks(db, run.id, reachedMarks, now);
+  return { isNearFront: isNearFront(lines, runner) };
 }

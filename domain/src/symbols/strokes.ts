@@ -7,6 +7,10 @@ const SIMPLIFY_TOLERANCE = 0.9;
 /** A sharper turn than this is an intended corner and is not rounded. */
 const CORNER_ANGLE_RAD = Math.PI / 3;
 
+/** The extent of the library's symbols, in symbol box units. */
+const FITTED_EXTENT = 80;
+const MAX_FIT_SCALE = 4;
+
 const toBoxCoordinate = (value: number) => Math.round(Math.max(0, Math.min(SYMBOL_BOX_SIZE, value)));
 
 /** Reduces touch points in symbol box units to a stroke within the stored bounds. */
@@ -16,6 +20,21 @@ export function createStroke(touchPoints: PixelPoint[]): Stroke {
     points = simplify(points, tolerance);
   }
   return { points: points.map(({ x, y }) => ({ x: toBoxCoordinate(x), y: toBoxCoordinate(y) })) };
+}
+
+/** Centres and scales a drawing to fill the box, so that a small one stays legible at map size. */
+export function fitStrokes(strokes: readonly Stroke[]): Stroke[] {
+  const allPoints = strokes.flatMap(({ points }) => points);
+  const getRange = (values: number[]) => ({ min: Math.min(...values), max: Math.max(...values) });
+  const xRange = getRange(allPoints.map(({ x }) => x));
+  const yRange = getRange(allPoints.map(({ y }) => y));
+  const extent = Math.max(xRange.max - xRange.min, yRange.max - yRange.min);
+  const scale = Math.min(MAX_FIT_SCALE, FITTED_EXTENT / extent);
+  const fitCoordinate = (value: number, { min, max }: typeof xRange) =>
+    toBoxCoordinate(SYMBOL_BOX_SIZE / 2 + (value - (min + max) / 2) * scale);
+  return strokes.map(({ points }) => ({
+    points: points.map(({ x, y }) => ({ x: fitCoordinate(x, xRange), y: fitCoordinate(y, yRange) })),
+  }));
 }
 
 function isCorner(previous: PixelPoint, point: PixelPoint, next: PixelPoint): boolean {

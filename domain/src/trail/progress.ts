@@ -16,6 +16,7 @@ const MAX_SHORTCUT_M = 1_500;
 const REJOIN_DISTANCE_M = 80;
 const MARK_LOOKAHEAD_M = 20;
 const MIN_DISTANCE_TO_FINISH_M = 500;
+const FRONT_RADIUS_M = 300;
 
 /**
  * Advances `reachedM` along `path` by one runner's `points`, which are in time order.
@@ -84,4 +85,17 @@ export function isMarkReached(
 
   if (mark.meaning === 'finish' && runner.distanceM < MIN_DISTANCE_TO_FINISH_M) return false;
   return runner.points.some((point) => getDistanceM(point, mark) <= ON_LINE_RADIUS_M);
+}
+
+/** Whether the runner may uncover more soon. On a trail of marks alone, anyone may. */
+export function isNearFront(lines: readonly LineProgress[], { points }: RunnerProgress): boolean {
+  const position = points.at(-1);
+  if (!position) return false;
+  const isNearReachedEnd = ({ path, reachedM }: LineProgress) =>
+    findNearestOffsetM(path, position, {
+      radiusM: FRONT_RADIUS_M,
+      minOffsetM: reachedM,
+      maxOffsetM: reachedM,
+    }) !== null;
+  return lines.length === 0 || lines.some(isNearReachedEnd);
 }

@@ -52,11 +52,12 @@ export const setRevealModeEndpoint = {
   output: z.null(),
 } satisfies Endpoint;
 
-/** Uncovers what the caller's uploaded track has reached. It takes no position, so it cannot be used to probe. */
+/** Uncovers what the caller's uploaded track has reached from the time `since` on. */
 export const uncoverTrailEndpoint = {
   name: 'uncoverTrail',
-  input: runInputSchema,
-  output: z.null(),
+  input: runInputSchema.extend({ since: z.number() }),
+  /** A runner near the front should ask again soon. */
+  output: z.object({ isNearFront: z.boolean() }),
 } satisfies Endpoint;
 
 /** Empties `concealedHareIds` once the run has finished, which can happen without any write. */

@@ -3,8 +3,11 @@ import { groupMarks, type MarkGroup } from '@packhorn/domain/marks/mark-groups';
 import type { MarkSymbol } from '@packhorn/domain/symbols/symbol';
 import { createMapLayer, type MapLayer } from '@/components/map/map-layer';
 import type { Viewport } from '@/platform/map-scene';
+import { palette } from '@/theme';
 import { MarkPin } from './MarkPin';
 import { buildMarksScene } from './marks-scene';
+
+const PICKING_CIRCLE_RADIUS_M = 8;
 
 /** `onMarksPress` receives the ids of all the marks that the pressed pin stands for. */
 export function createMarkGroupsLayer(
@@ -25,6 +28,18 @@ export function createMarkGroupsLayer(
     PinView: MarkPin,
     onPinPress: onMarksPress && handlePinPress,
   });
+}
+
+/** Replaces the pins with circles while the user picks a position, because a native marker swallows taps. */
+export function createPickingLayer({ pins, lines }: MapLayer): MapLayer {
+  const circles = pins.map(({ id, position }) => ({
+    id,
+    center: position,
+    radiusM: PICKING_CIRCLE_RADIUS_M,
+    strokeColor: palette.page,
+    fillColor: palette.action,
+  }));
+  return { pins: [], lines, circles };
 }
 
 interface MarksLayerOptions {

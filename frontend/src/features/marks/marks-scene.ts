@@ -3,7 +3,7 @@ import { projectPosition } from '@packhorn/domain/geo/mercator';
 import type { Position } from '@packhorn/domain/geo/position';
 import { getDestination, interpolatePosition } from '@packhorn/domain/geo/sphere';
 import { type Cluster, clusterItems } from '@packhorn/domain/marks/cluster';
-import { formatDirection } from '@packhorn/domain/marks/direction';
+import { getCompassPoint } from '@packhorn/domain/pack/direction';
 import type { MarkGroup } from '@packhorn/domain/marks/mark-groups';
 import type { SymbolDesign } from '@packhorn/domain/symbols/symbol';
 import type { SceneLine, ScenePin, Viewport } from '@/platform/map-scene';
@@ -46,7 +46,7 @@ function buildPin(cluster: Cluster<MarkGroup>, badgeSize: number): ScenePin<Mark
   const descriptions = [
     symbol.label,
     anchor.official && 'official',
-    bearingDeg !== null && `${call ? 'on on to the' : 'pointing'} ${formatDirection(bearingDeg)}`,
+    bearingDeg !== null && `${call ? 'on on to the' : 'pointing'} ${getCompassPoint(bearingDeg).name}`,
     coveredCount > 0 && `and ${coveredCount} more`,
   ];
   return {

@@ -1,44 +1,29 @@
 import { LIBRARY_PATHS } from '@packhorn/domain/symbols/library-paths';
-import { buildStrokesPath } from '@packhorn/domain/symbols/strokes';
-import { type Glyph, SYMBOL_BOX_SIZE, type SymbolDesign } from '@packhorn/domain/symbols/symbol';
+import { buildStrokesPath, fitStrokes } from '@packhorn/domain/symbols/strokes';
+import type { Glyph, SymbolDesign } from '@packhorn/domain/symbols/symbol';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/theme';
 import { CHALK_COLOR_VALUES } from './chalk-colors';
+import { ChalkPath } from './ChalkPath';
 
-const CHALK_WIDTH = 9;
-/** Fractions of the glyph's size, by the number of letters. */
-const FONT_SCALES = [0.95, 0.95, 0.66, 0.46, 0.36];
+const GLYPH_SCALE = 0.7;
+const MIN_FONT_SCALE = 0.38;
+const FONT_SCALES_BY_LETTER_COUNT: Record<number, number> = { 1: 0.95, 2: 0.68, 3: 0.5 };
 
-interface GlyphProps {
-  glyph: Glyph;
-  color: string;
-  size: number;
-}
-
-export function GlyphView({ glyph, color, size }: GlyphProps) {
+function GlyphView({ glyph, color, size }: { glyph: Glyph; color: string; size: number }) {
   if (glyph.kind === 'text') {
-    const fontSize = size * (FONT_SCALES[[...glyph.text].length] ?? Math.min(...FONT_SCALES));
+    const fontSize = size * (FONT_SCALES_BY_LETTER_COUNT[[...glyph.text].length] ?? MIN_FONT_SCALE);
+    // The box is wider than the badge, so that wide letters never wrap.
     return (
       <Text variant="figure" allowFontScaling={false} isCentered style={{ color, fontSize, width: size * 2 }}>
         {glyph.text}
       </Text>
     );
   }
-  return (
-    <Svg width={size} height={size} viewBox={`0 0 ${SYMBOL_BOX_SIZE} ${SYMBOL_BOX_SIZE}`}>
-      <Path
-        testID="glyph-path"
-        d={glyph.kind === 'library' ? LIBRARY_PATHS[glyph.name] : buildStrokesPath(glyph.strokes)}
-        fill="none"
-        stroke={color}
-        strokeWidth={CHALK_WIDTH}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
+  const pathData =
+    glyph.kind === 'library' ? LIBRARY_PATHS[glyph.name] : buildStrokesPath(fitStrokes(glyph.strokes));
+  return <ChalkPath pathData={pathData} color={color} size={size} />;
 }
 
 interface Props {
@@ -56,7 +41,11 @@ export function SymbolBadge({ symbol, size, isOfficial = false }: Props) {
     : { borderRadius: size / 2, borderColor: palette.outline, backgroundColor: palette.page };
   return (
     <View aria-hidden style={[styles.badge, shape, { width: size, height: size }]}>
-      <GlyphView glyph={symbol.glyph} color={isOfficial ? palette.page : chalkColor} size={size * 0.7} />
+      <GlyphView
+        glyph={symbol.glyph}
+        color={isOfficial ? palette.page : chalkColor}
+        size={size * GLYPH_SCALE}
+      />
     </View>
   );
 }

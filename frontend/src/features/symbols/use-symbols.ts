@@ -5,10 +5,8 @@ import { mapRemote, type Remote } from '@/platform/firebase/remote';
 import { useQuery } from '@/platform/firebase/use-live-data';
 import { getSymbolsSpec } from '../trail/trail-queries';
 
-export const getSymbolsCacheKey = (kennelId: string): string => `symbols-${kennelId}`;
-
 /** The kennel's symbols of every status, in legend order, kept on disk. */
 export function useSymbols(kennelId: string): Remote<MarkSymbol[]> {
-  const stored = useQuery(getSymbolsSpec(kennelId), { cacheKey: getSymbolsCacheKey(kennelId) });
+  const stored = useQuery(getSymbolsSpec(kennelId), { cacheKey: `symbols-${kennelId}` });
   return useMemo(() => mapRemote(stored, addBuiltInSymbols), [stored]);
 }

@@ -1,5 +1,6 @@
 import { indexById } from '@packhorn/domain/collections';
 import { type Mark, MAX_MARKS_PER_RUN } from '@packhorn/domain/marks/mark';
+import { groupMarks, type MarkGroup } from '@packhorn/domain/marks/mark-groups';
 import type { Run } from '@packhorn/domain/runs/run';
 import { getRunStatus } from '@packhorn/domain/runs/run-status';
 import { addBuiltInSymbols } from '@packhorn/domain/symbols/legend';
@@ -35,6 +36,7 @@ export const getMarksCacheKey = (runId: string): string => `marks-${runId}`;
 /** What the user may see of a run's trail, with their unsent changes applied. */
 export interface TrailView {
   marks: Mark[];
+  groups: MarkGroup<Mark>[];
   lines: TrailLine[];
   symbols: MarkSymbol[];
   linesStatus: Remote<unknown>['status'];
@@ -108,9 +110,11 @@ export function useVisibleTrail(run: Run): TrailView {
     const visibleMarks = storedMarks.data?.filter((mark) => isMarkVisible(mark, access));
     return applyChanges(visibleMarks ?? [], storedLines.data ?? [], changes);
   }, [storedMarks.data, storedLines.data, access, changes]);
+  const groups = useMemo(() => groupMarks(marks, symbols), [marks, symbols]);
 
   return {
     marks,
+    groups,
     lines,
     symbols,
     linesStatus: storedLines.status,

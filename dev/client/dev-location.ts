@@ -40,6 +40,7 @@ const simulatedLocation: LocationService = {
   ...deviceLocation,
   getPermission: async () => GRANTED,
   requestPermission: async () => GRANTED,
+  getBackgroundPermission: async () => GRANTED,
   requestBackgroundPermission: async () => true,
   watchFixes: watchSimulatedFixes,
   backgroundUpdates: createWatchedUpdates(watchSimulatedFixes),

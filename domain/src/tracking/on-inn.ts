@@ -21,7 +21,7 @@ export const INITIAL_ARRIVAL: Arrival = { phase: 'beforeStart', arrivedAt: null 
 
 export interface TrailEnds {
   start: Position | null;
-  /** The hare's On Inn mark. Without one, the trail is assumed to return to `start`. */
+  /** The hare's On Inn mark, for a trail that does not return to `start`. */
   onInn: Position | null;
   startAt: number;
 }
@@ -29,7 +29,9 @@ export interface TrailEnds {
 export function updateArrival(arrival: Arrival, { start, onInn, startAt }: TrailEnds, point: Fix): Arrival {
   if (!start) return arrival;
   if (arrival.phase === 'onTrail') {
-    const isAtFinish = getDistanceM(onInn ?? start, point) <= ARRIVAL_RADIUS_M;
+    const isAtFinish = [start, onInn].some(
+      (finish) => finish && getDistanceM(finish, point) <= ARRIVAL_RADIUS_M,
+    );
     return { phase: 'onTrail', arrivedAt: isAtFinish ? (arrival.arrivedAt ?? point.t) : null };
   }
   const distanceM = getDistanceM(start, point);

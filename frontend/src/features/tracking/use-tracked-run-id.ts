@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { trackingSession } from './tracking-session';
+import { trackingSession } from './tracking-store';
 
-export const getTrackedRunId = (): string | null => trackingSession.get()?.runId ?? null;
+export const getTrackedRunId = (): string | null => trackingSession.get()?.run.id ?? null;
 
 export function useTrackedRunId(): string | null {
   return useSyncExternalStore(trackingSession.subscribe, getTrackedRunId);

@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
+import { reportError } from '../crash-reports';
 import { flushOutboxWithin } from '../outbox/background-flush';
 import { getServices } from '../services';
+import { correctFixTime } from './fix-time';
 
 /** Android gives a location task about 15 s. */
 const UPLOAD_TIMEOUT_MS = 10 * SECOND_MS;
@@ -18,8 +20,16 @@ export interface FixConsumer {
 const consumers: FixConsumer[] = [];
 const listActiveConsumers = () => consumers.filter((consumer) => consumer.isActive());
 
-async function handleFixes(fixes: Fix[]): Promise<void> {
-  listActiveConsumers().forEach((consumer) => consumer.handleFixes(fixes));
+async function handleFixes(rawFixes: Fix[]): Promise<void> {
+  const fixes = rawFixes.map(correctFixTime).sort((a, b) => a.t - b.t);
+  for (const consumer of listActiveConsumers()) {
+    // One consumer's failure must not lose the fixes for the others.
+    try {
+      consumer.handleFixes(fixes);
+    } catch (error) {
+      reportError(error);
+    }
+  }
   await flushOutboxWithin(UPLOAD_TIMEOUT_MS, () =>
     listActiveConsumers().map((consumer) => consumer.syncInBackground?.()),
   );

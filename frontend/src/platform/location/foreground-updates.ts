@@ -1,8 +1,6 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
-import type { Fix } from '@packhorn/domain/tracking/track-point';
+import { type Fix, UNKNOWN_ACCURACY_M } from '@packhorn/domain/tracking/track-point';
 import * as Location from 'expo-location';
-
-const UNKNOWN_ACCURACY_M = 50;
 
 // Android's default `distanceInterval` suppresses fixes while standing, and iOS ignores `timeInterval`.
 export const UPDATE_OPTIONS = {

@@ -1,17 +1,27 @@
+import { SECOND_MS } from '@packhorn/domain/constants';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 
-// expo-location's web watcher does not ask the browser for high accuracy.
+const REPEAT_AFTER_MS = 2.5 * SECOND_MS;
+
+/**
+ * expo-location's web watcher does not ask the browser for high accuracy. A browser reports only changes,
+ * so an unchanged position is repeated each second until the watch reports an error.
+ */
 export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void> {
+  let lastFix: Fix | null = null;
   const watchId = navigator.geolocation.watchPosition(
-    ({ timestamp, coords }) =>
-      onFix({
-        t: Math.round(timestamp),
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracy: coords.accuracy,
-      }),
-    null,
+    ({ coords }) => {
+      lastFix = { t: Date.now(), lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
+      onFix(lastFix);
+    },
+    () => (lastFix = null),
     { enableHighAccuracy: true },
   );
-  return () => navigator.geolocation.clearWatch(watchId);
+  const repeatTimer = setInterval(() => {
+    if (lastFix && Date.now() - lastFix.t > REPEAT_AFTER_MS) onFix({ ...lastFix, t: Date.now() });
+  }, SECOND_MS);
+  return () => {
+    clearInterval(repeatTimer);
+    navigator.geolocation.clearWatch(watchId);
+  };
 }

@@ -1,3 +1,4 @@
+import type { Position } from '@packhorn/domain/geo/position';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 
 export interface LocationPermission {
@@ -17,11 +18,26 @@ export interface BackgroundUpdates {
   stop(): Promise<void>;
 }
 
+export interface Geofence {
+  id: string;
+  center: Position;
+  radiusM: number;
+}
+
+export interface Geofences {
+  /** Must be called at module load, because entering a geofence can start the app headless. */
+  setHandler(handleEntry: (geofenceId: string) => Promise<void>): void;
+  /** Does nothing without background permission. */
+  replaceAll(geofences: Geofence[]): Promise<void>;
+}
+
 export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
+  getBackgroundPermission(): Promise<LocationPermission>;
   requestBackgroundPermission(): Promise<boolean>;
   /** Delivers fixes while the app is in the foreground, and resolves to the function that stops them. */
   watchFixes(onFix: (fix: Fix) => void): Promise<() => void>;
   backgroundUpdates: BackgroundUpdates;
+  geofences: Geofences;
 }

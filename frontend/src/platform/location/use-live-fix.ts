@@ -1,25 +1,26 @@
 import type { Fix } from '@packhorn/domain/tracking/track-point';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { reportError } from '../crash-reports';
 import { getServices } from '../services';
+import { useIsScreenVisible } from '../use-is-screen-visible';
+import { correctFixTime } from './fix-time';
 import { useLocationPermission } from './permission';
 
 function useFixWatcher(isEnabled: boolean, onFix: (fix: Fix) => void): boolean {
   const isGranted = useLocationPermission((permission) => permission?.isGranted === true);
-  const isWatching = useIsFocused() && isEnabled && isGranted;
+  const isWatching = useIsScreenVisible() && isEnabled && isGranted;
   const handleFix = useEffectEvent(onFix);
   useEffect(() => {
     if (!isWatching) return;
     const watcher = getServices()
-      .location.watchFixes((fix) => handleFix(fix))
+      .location.watchFixes((fix) => handleFix(correctFixTime(fix)))
       .catch(reportError);
     return () => void watcher.then((stop) => stop?.());
   }, [isWatching]);
   return isGranted;
 }
 
-/** The latest fix, updated while the screen is focused. Null without permission or before the first fix. */
+/** The latest fix, updated while the screen is visible. Null without permission or before the first fix. */
 export function useLiveFix(isEnabled = true): Fix | null {
   const [fix, setFix] = useState<Fix | null>(null);
   return useFixWatcher(isEnabled, setFix) ? fix : null;

@@ -7,7 +7,7 @@ import { parseDocument } from '../platform/documents';
 import type { BackendFeature } from '../platform/feature';
 import { deleteTrack } from './delete-track';
 import { joinPack } from './join-pack';
-import { publishLargePack, PUBLISHER_TIMEOUT_SECONDS } from './pack-publisher';
+import { createPublishPackFunction } from './publish-pack-function';
 import { updateTrackVisibility } from './track-visibility';
 
 export const trackingFeature: BackendFeature = {
@@ -28,14 +28,7 @@ export const trackingFeature: BackendFeature = {
       },
     ),
 
-    onTrackChunkCreated: onDocumentCreated(
-      {
-        document: 'runs/{runId}/trackPoints/{chunkId}',
-        timeoutSeconds: PUBLISHER_TIMEOUT_SECONDS,
-        memory: '512MiB',
-      },
-      (event) => publishLargePack(getContext().db, event.params.runId),
-    ),
+    publishPack: createPublishPackFunction(getContext),
 
     onConcealedHaresChanged: onDocumentUpdated({ document: 'runs/{runId}', retry: true }, async (event) => {
       const before = parseDocument(event.data?.before, runSchema)?.concealedHareIds ?? [];

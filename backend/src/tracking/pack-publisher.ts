@@ -9,7 +9,7 @@ import {
   PACK_DOCUMENT_INTERVAL_MS,
   type PackView,
 } from '@packhorn/domain/tracking/pack-document';
-import { filterPack, isActive } from '@packhorn/domain/tracking/pack-state';
+import { countActiveRunners, filterPack } from '@packhorn/domain/tracking/pack-state';
 import type { Firestore } from 'firebase-admin/firestore';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseDocument } from '../platform/documents';
@@ -20,8 +20,9 @@ export const PUBLISHER_TIMEOUT_SECONDS = 540;
 /** Lower than `LARGE_PACK_SIZE`, so that a pack near the threshold does not switch back and forth. */
 const MIN_ACTIVE_RUNNER_COUNT = 10;
 
-/** Every active runner creates a chunk between the two times, so a successor starts before the publisher ends. */
-const DEFAULT_TIMING = { handOverAfterMs: 360 * SECOND_MS, stopAfterMs: 520 * SECOND_MS };
+/** Between these two times a viewer starts the successor. Without a viewer, publishing ends. */
+const HAND_OVER_AFTER_MS = 460 * SECOND_MS;
+const STOP_AFTER_MS = 520 * SECOND_MS;
 
 interface RunWatch {
   /** Undefined until loaded, and null when the run is deleted. */
@@ -52,8 +53,7 @@ function watchRun(db: Firestore, runId: string): { state: RunWatch; stop(): void
 }
 
 function needsPackDocument(run: Run, { pack }: PackView, now: number): boolean {
-  const activeRunnerCount = [...pack.values()].filter((runner) => isActive(runner, now)).length;
-  return isTrackingOpen(run, now) && activeRunnerCount >= MIN_ACTIVE_RUNNER_COUNT;
+  return isTrackingOpen(run, now) && countActiveRunners(pack, now) >= MIN_ACTIVE_RUNNER_COUNT;
 }
 
 async function publishUntil(stopAt: number, lease: PackLease, state: RunWatch): Promise<void> {
@@ -79,17 +79,17 @@ async function estimateActiveRunnerCount(db: Firestore, runId: string): Promise<
 }
 
 /** Publishes the pack document while the pack is large. Returns at once if it is small or already has a publisher. */
-export async function publishLargePack(db: Firestore, runId: string, timing = DEFAULT_TIMING): Promise<void> {
+export async function publishLargePack(db: Firestore, runId: string): Promise<void> {
   const startTime = Date.now();
   const snapshot = await db.doc(getPackDocumentPath(runId)).get();
   if (!isLeaseAvailable(snapshot, startTime)) return;
   if ((await estimateActiveRunnerCount(db, runId)) < LARGE_PACK_SIZE) return;
-  const lease = await acquireLease(snapshot, startTime + timing.handOverAfterMs);
+  const lease = await acquireLease(snapshot, startTime + HAND_OVER_AFTER_MS);
   if (!lease) return;
 
   const { state, stop } = watchRun(db, runId);
   try {
-    await publishUntil(startTime + timing.stopAfterMs, lease, state);
+    await publishUntil(startTime + STOP_AFTER_MS, lease, state);
   } finally {
     stop();
     await lease.release();

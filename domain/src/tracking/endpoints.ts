@@ -8,3 +8,7 @@ export const deleteTrackEndpoint = {
   input: z.object({ runId: idSchema }),
   output: z.null(),
 } satisfies Endpoint;
+
+/** The input of the `publishPack` callable, which runs for minutes and is therefore not served by `api`. */
+export const publishPackInputSchema = z.object({ runId: idSchema });
+export type PublishPackInput = z.infer<typeof publishPackInputSchema>;

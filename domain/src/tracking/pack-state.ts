@@ -80,8 +80,12 @@ export function isStale(runner: Pick<RunnerState, 'position'>, now: number): boo
 }
 
 /** Whether the runner is still tracking and has a fresh position. */
-export function isActive(runner: RunnerState, now: number): boolean {
+function isActive(runner: RunnerState, now: number): boolean {
   return runner.activity !== 'finished' && !isStale(runner, now);
+}
+
+export function countActiveRunners(pack: PackState, now: number): number {
+  return [...pack.values()].filter((runner) => isActive(runner, now)).length;
 }
 
 /** The active runner farthest from `start` in a straight line. */

@@ -10,7 +10,7 @@ import { palette, sizes, space } from '@/theme';
 import { useDistanceUnit } from '../people/use-profiles';
 import { useTrackingSession } from './tracking-store';
 
-const PACKTRACK_ROUTES = ['pack', 'radar', 'compass'];
+const PACKTRACK_ROUTES = ['pack', 'pack-list', 'radar', 'compass'];
 
 /** A strip beneath the current screen. It takes its own space, so it covers no control. */
 export function TrackingIndicator({ runId }: { runId: string }) {

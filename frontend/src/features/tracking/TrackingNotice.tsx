@@ -89,7 +89,7 @@ function IdleNotice({ run, fix, isInPack }: PackContext) {
 
 /** The one most urgent thing that the user should know about their own tracking. */
 export function TrackingNotice(context: PackContext) {
-  const { run } = context;
+  const { run, isInPack } = context;
   const now = useNow();
   const permission = useLocationPermission();
   const session = useTrackingSession(run.id);
@@ -101,7 +101,11 @@ export function TrackingNotice(context: PackContext) {
       <Banner
         icon="location"
         title="Location is off"
-        message="Allow it to see yourself on the map and to track."
+        message={
+          isInPack
+            ? 'Allow it to see yourself on the map and to track.'
+            : 'Allow it, then start tracking to join the pack.'
+        }
         action={{ label: 'Allow', onPress: requestLocationPermission }}
       />
     );
@@ -116,6 +120,13 @@ export function TrackingNotice(context: PackContext) {
       />
     );
   }
-  if (!isTrackingOpen(run, now)) return <Banner icon="time" title={describeClosedTracking(run, now)} />;
+  if (!isTrackingOpen(run, now))
+    return (
+      <Banner
+        icon="time"
+        title={describeClosedTracking(run, now)}
+        message={isInPack ? undefined : 'Then start tracking to join the pack.'}
+      />
+    );
   return session ? <SessionNotice run={run} session={session} /> : <IdleNotice {...context} />;
 }

@@ -6,9 +6,10 @@ import {
   type PackDocument,
   type PackView,
 } from '@packhorn/domain/tracking/pack-document';
-import type { PackState } from '@packhorn/domain/tracking/pack-state';
+import { countActiveRunners, type PackState } from '@packhorn/domain/tracking/pack-state';
 import type { Firestore } from 'firebase/firestore';
 import { createPackSource, type PackSource } from './pack-source';
+import { createPublisherRequester } from './publisher-requester';
 
 interface PackObserver {
   /** What an earlier listener knew, so that tails carry over. */
@@ -26,11 +27,15 @@ export function listenToPackSource(source: PackSource, observer: PackObserver): 
   const { getNow, onError } = observer;
   let pack: PackState = observer.initialPack ?? new Map();
   let lastPublishedAt: number | null = null;
+  let leaseExpiresAt = 0;
   let stopChunkWatcher: (() => void) | null = null;
   let fallbackTimer: ReturnType<typeof setTimeout> | undefined;
 
+  const publisherRequester = createPublisherRequester(source.requestPublisher);
+
   function emitView(view: PackView): void {
     pack = view.pack;
+    publisherRequester.update(countActiveRunners(pack, getNow()), leaseExpiresAt <= getNow());
     observer.onPack(view.pack, view.hashNamesById);
   }
 
@@ -49,6 +54,7 @@ export function listenToPackSource(source: PackSource, observer: PackObserver): 
     const isNewPublication =
       document !== null && lastPublishedAt !== null && document.publishedAt > lastPublishedAt;
     lastPublishedAt = document?.publishedAt ?? 0;
+    leaseExpiresAt = document?.leaseExpiresAt ?? 0;
     if (!document || (!isNewPublication && isPackDocumentStale(document, getNow())))
       return fallBackToChunks();
 
@@ -66,6 +72,7 @@ export function listenToPackSource(source: PackSource, observer: PackObserver): 
   const stopDocumentListener = source.listenToPackDocument(handleDocument, handleDisconnect);
   return () => {
     stopDocumentListener();
+    publisherRequester.cancel();
     cancelFallback();
   };
 }

@@ -1,4 +1,5 @@
 import type { ChunkSource } from '@packhorn/domain/tracking/chunk-watcher';
+import type { PublishPackInput } from '@packhorn/domain/tracking/endpoints';
 import {
   getPackDocumentPath,
   type PackDocument,
@@ -7,6 +8,8 @@ import {
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { type DocumentSnapshot, type Firestore, onSnapshot, type QuerySnapshot } from 'firebase/firestore';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import { isExpectedError } from '@/platform/errors';
 import { listenToDocument, listenToQueries } from '@/platform/firebase/listeners';
 import { buildQuery, fetchQuery, parseSnapshot } from '@/platform/firebase/query-spec';
 
@@ -15,6 +18,8 @@ export interface PackSource extends ChunkSource {
     onDocument: (document: PackDocument | null) => void,
     onDisconnect: () => void,
   ): () => void;
+  /** Asks the server to start publishing the pack document. */
+  requestPublisher(): void;
 }
 
 const parseChunk = (snapshot: DocumentSnapshot) => parseSnapshot(snapshot, trackChunkSchema);
@@ -25,6 +30,14 @@ export function createPackSource(
   onError: (error: unknown) => void,
 ): PackSource {
   return {
+    requestPublisher() {
+      const publishPack = httpsCallable<PublishPackInput>(getFunctions(db.app), 'publishPack');
+      // The call that wins the lease outlasts the SDK's timeout; its result is the document.
+      publishPack({ runId }).catch((error: unknown) => {
+        if (!isExpectedError(error)) onError(error);
+      });
+    },
+
     listenToPackDocument: (onDocument, onDisconnect) =>
       listenToDocument(
         db,

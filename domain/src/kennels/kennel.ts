@@ -3,7 +3,17 @@ import { positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
 import { currencySchema, minorAmountSchema } from '../money/currency';
 
-export const RUN_FREQUENCIES = ['weekly', 'fortnightly', 'monthly', 'irregular'] as const;
+export const RUN_FREQUENCIES = [
+  'weekly',
+  'fortnightly',
+  'twice monthly',
+  'monthly',
+  'full moon',
+  'quarterly',
+  'yearly',
+  'irregular',
+] as const;
+export type RunFrequency = (typeof RUN_FREQUENCIES)[number];
 
 export const scheduleSchema = z.object({
   /** 0 is Sunday, as in `Date.getDay`. */

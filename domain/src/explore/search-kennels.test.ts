@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { buildKennel } from '../../../dev/seed/builders';
+import { buildDirectoryEntry } from '../directory/entry';
+import { buildKennelIndex, searchKennels } from './search-kennels';
+
+const KENNELS = [
+  {
+    id: 'fullMoon',
+    name: 'Zürich Full Moon Hash House Harriers',
+    shortName: 'ZFMH3',
+    city: 'Zürich',
+    country: 'CH',
+  },
+  { id: 'zurich', name: 'Zürich HHH', city: 'Zürich', country: 'CH' },
+  { id: 'canberra', name: 'Capital Yeti H3', shortName: 'CH3', city: 'Canberra', country: 'AU' },
+  { id: 'chicago', name: 'Cloud H3', shortName: 'CH3', city: 'Chicago', region: 'Illinois', country: 'US' },
+  { id: 'generic', name: 'Hash House Harriers', city: 'Ipoh', country: 'MY' },
+];
+const index = buildKennelIndex(
+  KENNELS.map((fields) => buildDirectoryEntry(buildKennel({ region: '', ...fields }), [], 0)),
+);
+const findIds = (query) => searchKennels(index, query, 10).kennels.map(({ id }) => id);
+
+test.each([
+  'zurich h3',
+  'ZÜRICH HHH',
+  'Zurich Hash House Harriers',
+  'zurich h.h.h.',
+  'zurich hash ho',
+  'zuirch',
+])('"%s" puts the kennel of that name first', (query) =>
+  expect(findIds(query)).toEqual(['zurich', 'fullMoon']),
+);
+
+test.each([
+  ['moon zurich', 'fullMoon'],
+  ['zfmhhh', 'fullMoon'],
+  ['illinois', 'chicago'],
+  ['austral', 'canberra'],
+  ['ch3 chicago', 'chicago'],
+  ['hash house harriers', 'generic'],
+])('"%s" finds only %s', (query, id) => expect(findIds(query)).toEqual([id]));
+
+test('two kennels with one short name are both found', () => {
+  expect(findIds('CH3').sort()).toEqual(['canberra', 'chicago']);
+});
+
+test('punctuation alone finds nothing', () => expect(findIds(' ,. ')).toEqual([]));

@@ -1,0 +1,5 @@
+import { ListingEditorScreen } from '@/features/kennels/ListingEditorScreen';
+
+export default function ListKennelRoute() {
+  return <ListingEditorScreen kennel={null} />;
+}

@@ -1,11 +1,22 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radii, sizes, space } from '@/theme';
+import { durationsMs, palette, radii, sizes, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './toast';
 import { useIsMotionReduced } from './use-is-motion-reduced';
+
+const ENTRANCE_OFFSET = 160;
 
 interface Props {
   title: string;
@@ -14,22 +25,38 @@ interface Props {
   children: ReactNode;
 }
 
+function useEntranceOffset(): Animated.Value {
+  const isMotionReduced = useIsMotionReduced();
+  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRANCE_OFFSET));
+  useEffect(() => {
+    const animation = Animated.timing(offset, {
+      toValue: 0,
+      duration: durationsMs.short,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    animation.start();
+    return animation.stop;
+  }, [offset]);
+  return offset;
+}
+
 /** A modal sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useIsMotionReduced();
+  const translateY = useEntranceOffset();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // iOS cannot present a sheet while another is still animating away.
+      animationType="none"
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
             <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
@@ -41,7 +68,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             {children}
           </ScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}
-        </View>
+        </Animated.View>
         <ToastHost />
       </KeyboardAvoidingView>
     </Modal>

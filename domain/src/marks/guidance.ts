@@ -50,6 +50,12 @@ export function findLastMark(groups: readonly Group[], visitTimes: VisitTimes): 
   );
 }
 
+/** The group that the user stands at; of several, the one marked last. */
+export function findGroupAt(groups: readonly Group[], position: Position): Group | null {
+  const nearGroups = groups.filter(({ anchor }) => getDistanceM(anchor, position) <= SAME_MARK_RADIUS_M);
+  return findHighest(nearGroups, ({ marks }) => Math.max(...marks.map((mark) => mark.at)));
+}
+
 /** Prefers the first half of the path, so that the start of a loop is not taken for its end. */
 function findEarliestOffsetM(path: MeasuredPath, position: Position): number | null {
   return (

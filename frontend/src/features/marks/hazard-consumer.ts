@@ -10,8 +10,7 @@ import { getServices } from '@/platform/services';
 import { useSession } from '@/platform/session';
 import { createCacheEntry } from '@/platform/storage/cache';
 import { getTrackedRunId } from '../tracking/use-tracked-run-id';
-import { getHazardsSpec } from '../trail/trail-queries';
-import { getMarksCacheKey } from '../trail/use-visible-trail';
+import { getHazardsSpec, getMarksCacheKey } from '../trail/trail-queries';
 import { visitNearbyMarks } from './mark-visits';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;

@@ -3,9 +3,9 @@ import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { useState } from 'react';
 import { getNow } from '@/platform/clock';
 
-/** Returns `fix` if it is where the user is now. Providers stamp a fix by the device's clock or by GPS time. */
+/** Returns `fix` if it is where the user is now. */
 export function keepIfLive(fix: Fix | null): Fix | null {
-  return fix && (isLiveFix(fix, Date.now()) || isLiveFix(fix, getNow())) ? fix : null;
+  return fix && isLiveFix(fix, getNow()) ? fix : null;
 }
 
 /** The fix that was live on mount, or else the first live one after that. It does not follow the user further. */

@@ -1,22 +1,20 @@
 import type { MapMark } from '@packhorn/domain/marks/mark';
-import { groupMarks, type MarkGroup } from '@packhorn/domain/marks/mark-groups';
+import { groupMarks } from '@packhorn/domain/marks/mark-groups';
 import type { MarkSymbol } from '@packhorn/domain/symbols/symbol';
+import { getMetresPerPixel } from '@packhorn/domain/trail/plane-projection';
 import { createMapLayer, type MapLayer } from '@/components/map/map-layer';
 import type { Viewport } from '@/platform/map-scene';
 import { palette } from '@/theme';
 import { MarkPin } from './MarkPin';
-import { buildMarksScene } from './marks-scene';
+import { buildMarksScene, type MarksScene } from './marks-scene';
 
-const PICKING_CIRCLE_RADIUS_M = 8;
+const PICKING_CIRCLE_RADIUS_PX = 7;
 
 /** `onMarksPress` receives the ids of all the marks that the pressed pin stands for. */
-export function createMarkGroupsLayer(
-  groups: readonly MarkGroup[],
-  viewport: Viewport | null,
+export function createMarksSceneLayer(
+  scene: MarksScene,
   onMarksPress?: (markIds: string[]) => void,
 ): MapLayer {
-  const scene = buildMarksScene(groups, viewport);
-
   function handlePinPress(pin: { id: string }): void {
     const cluster = scene.clusters.find(([group]) => group.anchor.id === pin.id) ?? [];
     onMarksPress?.(cluster.flatMap((group) => group.marks.map((mark) => mark.id)));
@@ -31,13 +29,14 @@ export function createMarkGroupsLayer(
 }
 
 /** Replaces the pins with circles while the user picks a position, because a native marker swallows taps. */
-export function createPickingLayer({ pins, lines }: MapLayer): MapLayer {
+export function createPickingLayer({ pins, lines }: MapLayer, viewport: Viewport | null): MapLayer {
+  const metresPerPixel = viewport ? getMetresPerPixel(viewport.center, viewport.zoom) : 1;
   const circles = pins.map(({ id, position }) => ({
     id,
     center: position,
-    radiusM: PICKING_CIRCLE_RADIUS_M,
+    radiusM: PICKING_CIRCLE_RADIUS_PX * metresPerPixel,
     strokeColor: palette.page,
-    fillColor: palette.action,
+    fillColor: palette.caution,
   }));
   return { pins: [], lines, circles };
 }
@@ -50,5 +49,5 @@ interface MarksLayerOptions {
 
 /** Marks that cannot be pressed, for a replay, the TV and share links. */
 export function createMarksLayer({ marks, symbols, viewport }: MarksLayerOptions): MapLayer {
-  return createMarkGroupsLayer(groupMarks(marks, symbols), viewport);
+  return createMarksSceneLayer(buildMarksScene(groupMarks(marks, symbols), viewport));
 }

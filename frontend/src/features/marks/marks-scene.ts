@@ -15,6 +15,8 @@ const SMALL_BADGE_SIZE = 26;
 const MIN_FULL_SIZE_ZOOM = 15;
 const PIN_GAP_PX = 14;
 const MARK_Z_INDEX = 8;
+/** Above the runners' dots, and below a lost hasher's pin. */
+const RAISED_Z_INDEX = 29;
 const CALL_LINE_LENGTH_M = 80;
 /** Pins are kept this many times the viewport's extent, so that a short pan shows no empty margin. */
 const OVERSCAN_FACTOR = 1.4;
@@ -39,7 +41,11 @@ export function isNearViewport({ center, bounds }: Viewport, position: Position)
   return containsPosition(bounds, interpolatePosition(center, position, 1 / OVERSCAN_FACTOR));
 }
 
-function buildPin(cluster: Cluster<MarkGroup>, badgeSize: number): ScenePin<MarkAppearance> {
+function buildPin(
+  cluster: Cluster<MarkGroup>,
+  badgeSize: number,
+  isRaised: boolean,
+): ScenePin<MarkAppearance> {
   const [{ anchor, symbol, marks, call }] = cluster;
   const bearingDeg = (call ?? marks.find((mark) => mark.bearingDeg !== null))?.bearingDeg ?? null;
   const coveredCount = cluster.length - 1;
@@ -54,7 +60,7 @@ function buildPin(cluster: Cluster<MarkGroup>, badgeSize: number): ScenePin<Mark
     position: { lat: anchor.lat, lng: anchor.lng },
     accessibilityLabel: descriptions.filter(Boolean).join(', '),
     size: MARK_PIN_SIZE,
-    zIndex: MARK_Z_INDEX,
+    zIndex: isRaised ? RAISED_Z_INDEX : MARK_Z_INDEX,
     appearance: {
       glyph: symbol.glyph,
       color: symbol.color,
@@ -76,18 +82,37 @@ function buildCallLines([{ anchor, call }]: Cluster<MarkGroup>): SceneLine[] {
   return [{ id: `call-${anchor.id}`, path, color: palette.good, width: 3 }];
 }
 
-/** Where pins would overlap, the most important one stands for the rest. `groups` is the output of `groupMarks`. */
-export function buildMarksScene(groups: readonly MarkGroup[], viewport: Viewport | null): MarksScene {
+/** Hazards still come before `raisedGroup`. */
+function moveGroupToFront(groups: readonly MarkGroup[], raisedGroup: MarkGroup): MarkGroup[] {
+  const hazards = groups.filter(({ anchor }) => anchor.meaning === 'hazard');
+  return [...new Set([...hazards, raisedGroup, ...groups])];
+}
+
+/**
+ * Where pins would overlap, the most important one stands for the rest. `groups` is the output of `groupMarks`.
+ * `raisedGroup` is the one that the user stands at, which their own dot would otherwise cover.
+ */
+export function buildMarksScene(
+  groups: readonly MarkGroup[],
+  viewport: Viewport | null,
+  raisedGroup: MarkGroup | null = null,
+): MarksScene {
   // Clustering every group at half zoom steps keeps the pins the same while the map pans.
   const zoom = Math.floor((viewport?.zoom ?? MIN_FULL_SIZE_ZOOM - 1) * 2) / 2;
   const badgeSize = zoom >= MIN_FULL_SIZE_ZOOM ? MARK_BADGE_SIZE : SMALL_BADGE_SIZE;
-  const clusters = clusterItems(groups, {
+  const clusters = clusterItems(raisedGroup ? moveGroupToFront(groups, raisedGroup) : groups, {
     radius: badgeSize + PIN_GAP_PX,
     getPoint: (group) => projectPosition(group.anchor, zoom),
   }).filter(([group]) => !viewport || isNearViewport(viewport, group.anchor));
 
   return {
-    pins: clusters.map((cluster) => buildPin(cluster, badgeSize)),
+    pins: clusters.map((cluster) =>
+      buildPin(
+        cluster,
+        badgeSize,
+        cluster.some((group) => group === raisedGroup),
+      ),
+    ),
     lines: clusters.flatMap(buildCallLines),
     clusters,
   };

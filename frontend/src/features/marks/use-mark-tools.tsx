@@ -1,4 +1,5 @@
 import type { Position } from '@packhorn/domain/geo/position';
+import { findGroupAt } from '@packhorn/domain/marks/guidance';
 import type { Mark } from '@packhorn/domain/marks/mark';
 import type { MarkGroup } from '@packhorn/domain/marks/mark-groups';
 import { useMemo, useState } from 'react';
@@ -7,7 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { PackContext } from '../pack/pack-extension';
 import type { TrailView } from '../trail/use-visible-trail';
 import { DropMarkSheet } from './DropMarkSheet';
-import { createMarkGroupsLayer, createPickingLayer } from './marks-layer';
+import { createMarksSceneLayer, createPickingLayer } from './marks-layer';
+import { buildMarksScene } from './marks-scene';
 import { MarkSheet } from './MarkSheet';
 import { useMarkActions } from './use-mark-actions';
 
@@ -38,10 +40,13 @@ export function useMarkTools({ run, trail, groups, fix, viewport }: Options) {
   const inspectGroup = ({ marks }: MarkGroup<Mark>) =>
     setInteraction({ kind: 'inspecting', markIds: marks.map(({ id }) => id) });
 
+  const groupAtUser = useMemo(() => fix && findGroupAt(groups, fix), [groups, fix]);
   const layer = useMemo(
     () =>
-      createMarkGroupsLayer(groups, viewport, (markIds) => setInteraction({ kind: 'inspecting', markIds })),
-    [groups, viewport],
+      createMarksSceneLayer(buildMarksScene(groups, viewport, groupAtUser), (markIds) =>
+        setInteraction({ kind: 'inspecting', markIds }),
+      ),
+    [groups, viewport, groupAtUser],
   );
   const inspectedGroups = listInspectedGroups(groups, interaction);
   if (interaction?.kind === 'inspecting' && inspectedGroups.length === 0) endInteraction();
@@ -96,7 +101,7 @@ export function useMarkTools({ run, trail, groups, fix, viewport }: Options) {
 
   return {
     actions,
-    layer: interaction?.kind === 'picking' ? createPickingLayer(layer) : layer,
+    layer: interaction?.kind === 'picking' ? createPickingLayer(layer, viewport) : layer,
     control,
     pickingNotice,
     overlay,

@@ -11,6 +11,7 @@ import type { PackContext, PackExtension } from '../pack/pack-extension';
 import { ChalkTalkSheet } from '../symbols/ChalkTalkSheet';
 import { stopTracking } from '../tracking/tracking-session';
 import { useTrackedRunId } from '../tracking/use-tracked-run-id';
+import { createDirectionLayer } from '../trail/direction-layer';
 import { createTrailLayer } from '../trail/trail-layer';
 import { TrailSummaryRows } from '../trail/TrailSummaryRows';
 import { type TrailView, useVisibleTrail } from '../trail/use-visible-trail';
@@ -35,7 +36,7 @@ function FinishNotice({ runId, marks }: { runId: string; marks: Mark[] }) {
 }
 
 /** The trail without the layers that the user has hidden. */
-function useShownTrail({ marks, groups, lines, symbols }: TrailView) {
+function useShownTrail({ marks, groups, lines, symbols }: TrailView, viewport: PackContext['viewport']) {
   const hiddenLayers = useHiddenLayers();
   const shownGroups = useMemo(() => {
     const shownMarks = marks.filter(
@@ -44,17 +45,18 @@ function useShownTrail({ marks, groups, lines, symbols }: TrailView) {
     );
     return shownMarks.length === marks.length ? groups : groupMarks(shownMarks, symbols);
   }, [marks, groups, symbols, hiddenLayers]);
-  const linesLayer = useMemo(
-    () => createTrailLayer(hiddenLayers.includes('lines') ? [] : lines),
-    [lines, hiddenLayers],
-  );
-  return { groups: shownGroups, linesLayer };
+  const linesLayer = useMemo(() => createTrailLayer(lines), [lines]);
+  const directionLayer = useMemo(() => createDirectionLayer(lines, viewport), [lines, viewport]);
+  return {
+    groups: shownGroups,
+    lineLayers: hiddenLayers.includes('lines') ? [] : [linesLayer, directionLayer],
+  };
 }
 
 export function useMarksExtension({ run, isInPack, fix, viewport, closeMenu }: PackContext): PackExtension {
   const userId = useUserId();
   const trail = useVisibleTrail(run);
-  const { groups, linesLayer } = useShownTrail(trail);
+  const { groups, lineLayers } = useShownTrail(trail, viewport);
   const tools = useMarkTools({ run, trail, groups, fix, viewport });
   const [isChalkTalkOpen, setIsChalkTalkOpen] = useState(false);
 
@@ -65,7 +67,7 @@ export function useMarksExtension({ run, isInPack, fix, viewport, closeMenu }: P
   }, [userId, run.id, trail.marks, runFix]);
 
   return {
-    layers: [linesLayer, tools.layer],
+    layers: [...lineLayers, tools.layer],
     control: tools.control,
     onMapPress: tools.onMapPress,
     notices: tools.pickingNotice || (

@@ -4,7 +4,7 @@ import { palette, runnerColors } from '@/theme';
 export const CHALK_COLOR_VALUES: Record<ChalkColor, string> = {
   white: palette.textStrong,
   yellow: palette.caution,
-  orange: runnerColors[8],
+  orange: palette.actionText,
   red: palette.dangerText,
   pink: runnerColors[3],
   violet: runnerColors[7],

@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Position } from '@packhorn/domain/geo/position';
+import { getDistanceM } from '@packhorn/domain/geo/sphere';
 import { formatDistance } from '@packhorn/domain/text/distance';
 import { type DraftAction, getDraftSegments, type LineDraft } from '@packhorn/domain/trail/line-draft';
 import { getSegmentsLengthM, lineFormSchema, MAX_POINTS_PER_LINE } from '@packhorn/domain/trail/trail-line';
@@ -13,6 +15,17 @@ import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { space } from '@/theme';
 import { useDistanceUnit } from '../people/use-profiles';
+
+const MAX_CLOSED_LOOP_GAP_M = 20;
+
+/** The first position of a line that could still be closed into a loop. */
+function findClosingPosition({ points }: LineDraft): Position | null {
+  const first = points[0]?.position;
+  const last = points.at(-1)?.position;
+  return first && last && points.length > 2 && getDistanceM(first, last) > MAX_CLOSED_LOOP_GAP_M
+    ? first
+    : null;
+}
 
 export function getDraftHint({ points, selectedIndex }: LineDraft): string {
   if (selectedIndex !== null) return 'Tap where this point should go';
@@ -30,9 +43,8 @@ export function DraftControls({
   draft: LineDraft;
   onAction: (action: DraftAction) => void;
 }) {
-  const { points, selectedIndex, undoStack } = draft;
-  const firstPosition = points[0]?.position;
-  const isOpenLoop = points.length > 2 && points.at(-1)?.position !== firstPosition;
+  const { selectedIndex, undoStack } = draft;
+  const closingPosition = findClosingPosition(draft);
   return (
     <>
       {selectedIndex !== null && (
@@ -44,11 +56,11 @@ export function DraftControls({
           onPress={() => onAction({ type: 'deleteSelected' })}
         />
       )}
-      {selectedIndex === null && isOpenLoop && firstPosition && (
+      {selectedIndex === null && closingPosition && (
         <Button
           variant="neutral"
           label="Close loop"
-          onPress={() => onAction({ type: 'pressMap', position: firstPosition })}
+          onPress={() => onAction({ type: 'pressMap', position: closingPosition })}
         />
       )}
       <IconButton

@@ -1,11 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getDistanceM } from '@packhorn/domain/geo/sphere';
 import { MARK_LIMIT_MESSAGE } from '@packhorn/domain/marks/mark';
+import type { Run } from '@packhorn/domain/runs/run';
 import { listActiveSymbols } from '@packhorn/domain/symbols/legend';
 import type { MarkSymbol } from '@packhorn/domain/symbols/symbol';
 import { formatCount } from '@packhorn/domain/text/count';
-import { formatDistance } from '@packhorn/domain/text/distance';
+import { type DistanceUnit, formatDistance } from '@packhorn/domain/text/distance';
 import type { GpxContent } from '@packhorn/domain/trail/gpx-reader';
-import { getSegmentsLengthM, LINE_NAME_MAX_LENGTH, lineFormSchema } from '@packhorn/domain/trail/trail-line';
+import {
+  getSegmentsLengthM,
+  LINE_NAME_MAX_LENGTH,
+  lineFormSchema,
+  type Segments,
+} from '@packhorn/domain/trail/trail-line';
 import { suggestWaypointMark, truncateText, type WaypointMark } from '@packhorn/domain/trail/waypoint-marks';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -24,6 +31,14 @@ import { createLineHeader, saveLine } from './save-line';
 import type { TrailView } from './use-visible-trail';
 
 const MAX_OFFERED_WAYPOINTS = 200;
+
+/** The distance from the run's start gives away a file for another run. */
+function describeLine(segments: Segments, { start }: Run, unit: DistanceUnit): string {
+  const length = `${formatDistance(getSegmentsLengthM(segments), unit)} long.`;
+  const firstPosition = segments[0]?.[0];
+  if (!start || !firstPosition) return length;
+  return `${length} It begins ${formatDistance(getDistanceM(start, firstPosition), unit)} from the run's start.`;
+}
 
 function WaypointRow({
   waypoint,
@@ -51,7 +66,7 @@ function WaypointRow({
 }
 
 interface Props {
-  runId: string;
+  run: Run;
   content: GpxContent;
   trail: TrailView;
   actions: MarkActions;
@@ -59,7 +74,7 @@ interface Props {
 }
 
 /** Reviews a GPX file. The trail changes only when the hare confirms. */
-export function ImportSheet({ runId, content, trail, actions, onClose }: Props) {
+export function ImportSheet({ run, content, trail, actions, onClose }: Props) {
   const userId = useUserId();
   const unit = useDistanceUnit();
   const symbols = listActiveSymbols(trail.symbols);
@@ -86,7 +101,7 @@ export function ImportSheet({ runId, content, trail, actions, onClose }: Props) 
   }
 
   function addToTrail({ name }: { name: string }): void {
-    if (hasLine) saveLine(userId, runId, { ...header, name }, content.segments);
+    if (hasLine) saveLine(userId, run.id, { ...header, name }, content.segments);
     for (const { symbol, position, note } of waypoints) {
       if (symbol) actions.addMark(symbol, position, { note, bearingDeg: null });
     }
@@ -128,7 +143,7 @@ export function ImportSheet({ runId, content, trail, actions, onClose }: Props) 
           control={control}
           name="name"
           label="Line name"
-          hint={`${formatDistance(getSegmentsLengthM(content.segments), unit)} long`}
+          hint={describeLine(content.segments, run, unit)}
         />
       )}
       {waypoints.length > 0 && <Text variant="label">Waypoints as marks</Text>}

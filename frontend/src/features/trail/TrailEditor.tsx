@@ -10,6 +10,7 @@ import { keepIfLive } from '../marks/live-fix';
 import { createPickingLayer } from '../marks/marks-layer';
 import { useMarkTools } from '../marks/use-mark-tools';
 import { StatusPill } from '../pack/StatusPill';
+import { createDirectionLayer } from './direction-layer';
 import { DraftControls, DraftPanel, getDraftHint } from './DraftPanel';
 import { ImportSheet } from './ImportSheet';
 import { LinesPanel } from './LinesPanel';
@@ -40,6 +41,7 @@ export function TrailEditor({ run }: { run: Run }) {
     () => createTrailLayer(trail.lines.filter(({ id }) => id !== editedLineId)),
     [trail.lines, editedLineId],
   );
+  const directionLayer = useMemo(() => createDirectionLayer(trail.lines, viewport), [trail.lines, viewport]);
   const mapProps = { start: run.start, fix, trailCamera, onViewportChange: setViewport };
 
   if (editedLine && editor.layer) {
@@ -56,7 +58,7 @@ export function TrailEditor({ run }: { run: Run }) {
       <Screen title={TITLE} isScrollable={false} footer={panel}>
         <TrailMap
           {...mapProps}
-          layers={[linesLayer, createPickingLayer(markTools.layer), editor.layer]}
+          layers={[linesLayer, createPickingLayer(markTools.layer, viewport), editor.layer]}
           notices={<StatusPill icon="pencil" text={getDraftHint(draft)} />}
           controls={<DraftControls draft={draft} onAction={editor.applyAction} />}
           onPress={(position) => editor.applyAction({ type: 'pressMap', position })}
@@ -96,7 +98,7 @@ export function TrailEditor({ run }: { run: Run }) {
     <Screen title={TITLE} isScrollable={false} footer={panel}>
       <TrailMap
         {...mapProps}
-        layers={[linesLayer, unsavedLayer, markTools.layer]}
+        layers={[linesLayer, directionLayer, unsavedLayer, markTools.layer]}
         notices={
           markTools.pickingNotice || (
             <TrailStatus runId={run.id} trail={trail} isWaitingForFix={isRecording && !keepIfLive(fix)} />
@@ -108,7 +110,7 @@ export function TrailEditor({ run }: { run: Run }) {
       {markTools.overlay}
       {importedContent && (
         <ImportSheet
-          runId={run.id}
+          run={run}
           content={importedContent}
           trail={trail}
           actions={markTools.actions}

@@ -10,6 +10,8 @@ import { type TrailLine, trailLineSchema } from '@packhorn/domain/trail/trail-li
 import { uncoveredLineSchema } from '@packhorn/domain/trail/uncovered-line';
 import type { DocumentSpec, QuerySpec } from '@/platform/firebase/query-spec';
 
+export const getMarksCacheKey = (runId: string): string => `marks-${runId}`;
+
 export function getTrailStateSpec(runId: string): DocumentSpec<TrailState> {
   return { path: getTrailStatePath(runId), schema: trailStateSchema };
 }
@@ -37,7 +39,7 @@ export function listMarkSpecs(runId: string, access: TrailAccess): QuerySpec<Mar
   ];
 }
 
-export function getUncoveredLinesSpec(runId: string): QuerySpec<TrailLine> {
+function getUncoveredLinesSpec(runId: string): QuerySpec<TrailLine> {
   return { collection: `runs/${runId}/uncoveredLines`, schema: uncoveredLineSchema };
 }
 

@@ -26,12 +26,10 @@ import { useUserId } from '@/platform/session';
 import { markLane, type TrailChange } from '../marks/mark-lane';
 import { useSymbols } from '../symbols/use-symbols';
 import { useIsInPack } from '../tracking/use-pack';
-import { getTrailStateSpec, listLineSpecs, listMarkSpecs } from './trail-queries';
+import { getMarksCacheKey, getTrailStateSpec, listLineSpecs, listMarkSpecs } from './trail-queries';
 
 const BUILT_IN_SYMBOLS = addBuiltInSymbols([]);
 const lostAlertStateSchema = z.object({ resolved: z.boolean() });
-
-export const getMarksCacheKey = (runId: string): string => `marks-${runId}`;
 
 /** What the user may see of a run's trail, with their unsent changes applied. */
 export interface TrailView {

@@ -1,10 +1,10 @@
 import { updateChatSummary } from '@packhorn/backend/chat/update-chat-summary';
+import { requireRun } from '@packhorn/backend/platform/documents';
 import { getDirectChatId, getKennelChatId, getRunChatId } from '@packhorn/domain/chat/chat';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@packhorn/domain/constants';
 import { getPriorRunsId } from '@packhorn/domain/history/prior-runs';
 import type { Run } from '@packhorn/domain/runs/run';
 import { getTimestamp, getWallClock } from '@packhorn/domain/time/zoned-time';
-import { requireRun } from '@packhorn/backend/platform/documents';
 import { DEMO_FINISHED_RUN_IDS, DEMO_KENNEL_ID, DEMO_LIVE_RUN_ID, DEMO_LOGINS } from '../../demo';
 import { buildAttendance } from '../attendance';
 import { getRoutePosition } from '../../route';
@@ -82,6 +82,7 @@ function buildEarlierRun(laterRun: Run, weekCount: number, { route }: SeedContex
 
 async function seedHistory(context: SeedContext): Promise<void> {
   const { db } = context;
+  const latestRun = await requireRun(db, DEMO_FINISHED_RUN_IDS[0]);
   const oldestRun = await requireRun(db, DEMO_FINISHED_RUN_IDS[2]);
   const batch = db.batch();
   const addDocument = (collection: string, { id, ...fields }: { id: string }) =>
@@ -95,6 +96,8 @@ async function seedHistory(context: SeedContext): Promise<void> {
     addDocument('runs', run);
     attendees.forEach(({ id }) => addDocument('attendance', buildAttendance(run, id)));
   }
+  // The other recent runs are left for trying "I was there".
+  DEMO_LOGINS.forEach(({ id }) => addDocument('attendance', buildAttendance(latestRun, id)));
   await batch.commit();
 }
 

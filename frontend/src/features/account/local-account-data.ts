@@ -1,6 +1,5 @@
 import { getAccountDeletionPath } from '@packhorn/domain/account/account-deletion';
 import { Image } from 'expo-image';
-import { signOut } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { z } from 'zod';
 import { reportError } from '@/platform/crash-reports';
@@ -9,7 +8,7 @@ import { getServices } from '@/platform/services';
 import { useSession } from '@/platform/session';
 import { files } from '@/platform/storage/files';
 import { createStoredValue } from '@/platform/storage/stored-value';
-import { stopTracking } from '../tracking/tracking-session';
+import { signOutUser } from '../sign-in/sign-out';
 
 /** The users who have signed in on this phone, and so may have files on it. */
 const localUserIds = createStoredValue('local-user-ids', z.array(z.string()), []);
@@ -17,10 +16,8 @@ const localUserIds = createStoredValue('local-user-ids', z.array(z.string()), []
 /** Signs the user out if necessary, and deletes their files, unsent records included. */
 export async function eraseLocalAccountData(userId: string): Promise<void> {
   const signedInUserId = useSession.getState().userId;
-  if (signedInUserId === userId || signedInUserId === null) {
-    await stopTracking();
-    await signOut(getServices().firebase.auth);
-  }
+  // Signing out also stops tracking, which can outlast an expired sign-in.
+  if (signedInUserId === userId || signedInUserId === null) await signOutUser(userId);
   files
     .list()
     .filter((name) => name.startsWith(`${userId}.`))

@@ -1,21 +1,12 @@
 import { z } from 'zod';
 import { useUserId } from '@/platform/session';
-import { createStoredValue, type StoredValue, useStoredValue } from '@/platform/storage/stored-value';
+import { useStoredValue } from '@/platform/storage/stored-value';
+import { createUserValue } from '@/platform/storage/user-value';
 
 /** The timestamp of the newest message seen on this phone, by chat id. */
-const readTimesSchema = z.record(z.string(), z.number());
-type ReadTimes = z.infer<typeof readTimesSchema>;
+const getReadTimesStore = createUserValue('chat-read-times', z.record(z.string(), z.number()), {});
 
-const storesByUserId = new Map<string, StoredValue<ReadTimes>>();
-
-function getReadTimesStore(userId: string): StoredValue<ReadTimes> {
-  const store =
-    storesByUserId.get(userId) ?? createStoredValue(`${userId}.chat-read-times`, readTimesSchema, {});
-  storesByUserId.set(userId, store);
-  return store;
-}
-
-export function useReadTimes(): ReadTimes {
+export function useReadTimes(): Record<string, number> {
   return useStoredValue(getReadTimesStore(useUserId()));
 }
 

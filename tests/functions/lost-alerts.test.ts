@@ -3,7 +3,7 @@ import { createLostAlert, resolveLostAlertEndpoint } from '@packhorn/domain/lost
 import { getFirestore } from 'firebase-admin/firestore';
 import { initializeApp } from 'firebase-admin/app';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { writeLostAlert } from '@/features/lost/write-lost-alert';
+import { writeLostAlert } from '@/features/lost/lost-alert-documents';
 import { fanOutLostAlert } from '../../backend/src/lost/fan-out';
 import { createId } from '../../dev/seed/builders';
 import { createFactory } from '../../dev/seed/factory';

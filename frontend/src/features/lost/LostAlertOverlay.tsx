@@ -14,7 +14,7 @@ import { useIsInPack } from '../tracking/use-pack';
 import { announceAlerts } from './announce-alerts';
 import { getAlertKey } from './lost-alert-log';
 import { LostBanner } from './LostBanner';
-import { useOpenLostAlerts } from './open-alerts';
+import { useOpenLostAlerts } from './use-open-lost-alerts';
 import { useWatchedRunIds } from './use-watched-run-ids';
 
 function RunAlertBanner({ run }: { run: Run }) {

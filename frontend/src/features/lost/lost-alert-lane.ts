@@ -1,6 +1,6 @@
 import type { OutboxLane } from '@/platform/outbox/outbox-lane';
 import { type RunAlert, runAlertSchema, setAcknowledgedAlert } from './lost-alert-log';
-import { writeLostAlert } from './write-lost-alert';
+import { writeLostAlert } from './lost-alert-documents';
 
 /** Keyed by run, so a newer version of the alert supersedes an unsent one. */
 export const lostAlertLane: OutboxLane<RunAlert> = {

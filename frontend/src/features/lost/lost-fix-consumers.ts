@@ -10,7 +10,7 @@ import { useSession } from '@/platform/session';
 import { getTrackedRunId } from '../tracking/use-tracked-run-id';
 import { announceAlerts } from './announce-alerts';
 import { lostAlertLane } from './lost-alert-lane';
-import { getOpenAlertsQuery } from './open-alerts';
+import { getOpenAlertsQuery } from './lost-alert-documents';
 
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 const MAX_BACKGROUND_RETRY_MS = 2 * HOUR_MS;

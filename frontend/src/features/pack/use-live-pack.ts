@@ -17,7 +17,7 @@ import { useLiveFix } from '@/platform/location/use-live-fix';
 import { useIsOnline } from '@/platform/network/connection';
 import { useUserId } from '@/platform/session';
 import { useIsSustained } from '@/platform/use-is-sustained';
-import { useOpenLostAlerts } from '../lost/open-alerts';
+import { useOpenLostAlerts } from '../lost/use-open-lost-alerts';
 import { type OwnLostAlert, useOwnLostAlert } from '../lost/use-own-lost-alert';
 import { useProfiles } from '../people/use-profiles';
 import { useIsInPack, usePack } from '../tracking/use-pack';

@@ -1,16 +1,8 @@
-import { type LostAlert, lostAlertSchema } from '@packhorn/domain/lost/lost-alert';
-import type { QuerySpec } from '@/platform/firebase/query-spec';
+import type { LostAlert } from '@packhorn/domain/lost/lost-alert';
 import { useQuery } from '@/platform/firebase/use-live-data';
+import { getOpenAlertsQuery } from './lost-alert-documents';
 
 const NO_ALERTS: LostAlert[] = [];
-
-export function getOpenAlertsQuery(runId: string): QuerySpec<LostAlert> {
-  return {
-    collection: `runs/${runId}/lostAlerts`,
-    schema: lostAlertSchema,
-    where: [['resolved', '==', false]],
-  };
-}
 
 /** Only the pack may read them, so pass a null `runId` outside it. */
 export function useOpenLostAlerts(runId: string | null): LostAlert[] {

@@ -1,6 +1,14 @@
 import { type LostAlert, lostAlertSchema, mergeLostAlert } from '@packhorn/domain/lost/lost-alert';
 import { doc, type Firestore, runTransaction } from 'firebase/firestore';
-import { parseSnapshot } from '@/platform/firebase/query-spec';
+import { parseSnapshot, type QuerySpec } from '@/platform/firebase/query-spec';
+
+export function getOpenAlertsQuery(runId: string): QuerySpec<LostAlert> {
+  return {
+    collection: `runs/${runId}/lostAlerts`,
+    schema: lostAlertSchema,
+    where: [['resolved', '==', false]],
+  };
+}
 
 /** Merges `alert` into the sender's document, and resolves to the result. Idempotent. */
 export function writeLostAlert(db: Firestore, runId: string, alert: LostAlert): Promise<LostAlert> {

@@ -154,7 +154,8 @@ test("a resize does not undo the user's pan", () => {
 test('a resize reports the new viewport', () => {
   const onViewportChange = jest.fn();
   renderMap({ onViewportChange });
+  const [firstViewport] = onViewportChange.mock.lastCall;
   resizeMap(300);
-  const [[firstViewport], [secondViewport]] = onViewportChange.mock.calls;
+  const [secondViewport] = onViewportChange.mock.lastCall;
   expect(secondViewport.bounds.north).toBeLessThan(firstViewport.bounds.north);
 });

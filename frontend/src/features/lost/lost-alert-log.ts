@@ -1,6 +1,6 @@
 import { type LostAlert, lostAlertSchema } from '@packhorn/domain/lost/lost-alert';
 import { z } from 'zod';
-import { createStoredValue, type StoredValue } from '@/platform/storage/stored-value';
+import { createUserValue } from '@/platform/storage/user-value';
 
 const MAX_ANNOUNCED_KEY_COUNT = 500;
 
@@ -13,17 +13,11 @@ const logSchema = z.object({
   /** Other people's alerts that this phone has already announced. */
   announcedKeys: z.array(z.string()),
 });
-type LostAlertLog = z.infer<typeof logSchema>;
 
-const logsByUserId = new Map<string, StoredValue<LostAlertLog>>();
-
-export function getLostAlertLog(userId: string): StoredValue<LostAlertLog> {
-  const log =
-    logsByUserId.get(userId) ??
-    createStoredValue(`${userId}.lost-alerts`, logSchema, { acknowledged: null, announcedKeys: [] });
-  logsByUserId.set(userId, log);
-  return log;
-}
+export const getLostAlertLog = createUserValue('lost-alerts', logSchema, {
+  acknowledged: null,
+  announcedKeys: [],
+});
 
 export function setAcknowledgedAlert(userId: string, acknowledged: RunAlert | null): void {
   const log = getLostAlertLog(userId);

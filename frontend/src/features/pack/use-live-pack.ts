@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@packhorn/domain/constants';
+import { MINUTE_MS, SECOND_MS } from '@packhorn/domain/constants';
 import {
   buildPackList,
   isLocated,
@@ -16,6 +16,7 @@ import { useQuery } from '@/platform/firebase/use-live-data';
 import { useLiveFix } from '@/platform/location/use-live-fix';
 import { useIsOnline } from '@/platform/network/connection';
 import { useUserId } from '@/platform/session';
+import { useIsScreenVisible } from '@/platform/use-is-screen-visible';
 import { useIsSustained } from '@/platform/use-is-sustained';
 import { useOpenLostAlerts } from '../lost/use-open-lost-alerts';
 import { type OwnLostAlert, useOwnLostAlert } from '../lost/use-own-lost-alert';
@@ -48,13 +49,14 @@ export interface LivePack {
 
 /** Joins the run's tracks, lost alerts and check-ins, for the map, the list, the radar and the compass. */
 export function useLivePack(run: Run): LivePack {
-  const now = useNow(SECOND_MS);
+  const isVisible = useIsScreenVisible();
+  const now = useNow(isVisible ? SECOND_MS : MINUTE_MS);
   const ownUserId = useUserId();
   const isInPack = useIsInPack(run);
   const remote = usePack(run);
   const runners = remote.data ?? NO_RUNNERS;
   const members = useQuery(
-    isInPack ? { collection: `runs/${run.id}/packMembers`, schema: packMemberSchema } : null,
+    isInPack && isVisible ? { collection: `runs/${run.id}/packMembers`, schema: packMemberSchema } : null,
   ).data;
   const storedAlerts = useOpenLostAlerts(isInPack ? run.id : null);
   const ownAlert = useOwnLostAlert(run.id);
@@ -78,7 +80,10 @@ export function useLivePack(run: Run): LivePack {
   const ownPosition = useRecentFix(fix, now) ?? ownRunner?.position ?? null;
 
   const isOnline = useIsOnline();
-  const isUnconfirmed = useIsSustained(remote.isStale || remote.status === 'offline', UNCONFIRMED_TIMEOUT_MS);
+  const isUnconfirmed = useIsSustained(
+    isVisible && (remote.isStale || remote.status === 'offline'),
+    UNCONFIRMED_TIMEOUT_MS,
+  );
   const isSignalLost = !isOnline || (isUnconfirmed && remote.status !== 'error');
   return { now, ownUserId, isInPack, fix, ownPosition, remote, runners, ...lists, ownAlert, isSignalLost };
 }

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
 import { normalizeBearing } from '@packhorn/domain/geo/sphere';
 import { getTurnDeg } from '@packhorn/domain/pack/direction';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useIsScreenVisible } from '../use-is-screen-visible';
 import { useIsSustained } from '../use-is-sustained';
 import type { Heading } from './heading';
 import { watchHeading } from './watch-heading';
@@ -21,13 +21,13 @@ function smoothHeading(current: Heading | null, latest: Heading | null): Heading
   return { ...latest, degrees: normalizeBearing(current.degrees + SMOOTHING_FACTOR * turnDeg) };
 }
 
-/** The smoothed compass heading while the screen is focused. It needs the location permission, and never uses the GPS course. */
+/** The smoothed compass heading while the screen is visible. It needs the location permission, and never uses the GPS course. */
 export function useHeading(): { heading: Heading | null; isCompassMissing: boolean } {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [heading, setHeading] = useState<Heading | null>(null);
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isVisible) return;
     let latest: Heading | null = null;
     const stopWatching = watchHeading((reading) => {
       latest = reading;
@@ -40,7 +40,7 @@ export function useHeading(): { heading: Heading | null; isCompassMissing: boole
       clearInterval(timer);
       stopWatching();
     };
-  }, [isFocused]);
+  }, [isVisible]);
 
   return { heading, isCompassMissing: useIsSustained(heading === null, COMPASS_TIMEOUT_MS) };
 }

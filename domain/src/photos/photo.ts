@@ -1,19 +1,16 @@
 import { z } from 'zod';
 import { type Position, positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
+import { UserError } from '../user-error';
 
 export const PHOTO_MAX_BYTES = 15 * 1024 * 1024;
 export const PHOTO_MAX_EDGE_PX = 1_600;
 export const CAPTION_MAX_LENGTH = 280;
 export const MAX_PHOTOS_PER_USER_AND_RUN = 100;
 
-export const PHOTO_TOO_LARGE_MESSAGE = 'That photo is over 15 MB. Choose a smaller one.';
 export const NOT_AN_IMAGE_MESSAGE = "That file isn't a picture that Packhorn can open.";
 
-export const captionSchema = z
-  .string()
-  .trim()
-  .max(CAPTION_MAX_LENGTH, `Keep it to ${CAPTION_MAX_LENGTH} characters.`);
+export const photoFormSchema = z.object({ caption: z.string().trim().max(CAPTION_MAX_LENGTH, `Keep it to ${CAPTION_MAX_LENGTH} characters.`) });
 
 /** `runs/{run}/photos/{id}`. Its bytes are in `runs/{run}/media/{id}`, which only the server reads. */
 export const photoSchema = z.object({
@@ -32,4 +29,8 @@ export type Photo = z.infer<typeof photoSchema>;
 
 export function getPhotoPosition({ lat, lng }: Pick<Photo, 'lat' | 'lng'>): Position | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function requireAllowedSize(byteCount: number): void {
+  if (byteCount > PHOTO_MAX_BYTES) throw new UserError('That photo is over 15 MB. Choose a smaller one.');
 }

@@ -1,3 +1,4 @@
 import type { AppFeature } from '@/platform/feature';
+import { photoLane } from './photo-lane';
 
-export const photosFeature: AppFeature = {}; // SLOT
+export const photosFeature: AppFeature = { outboxLanes: [photoLane] };

@@ -9,7 +9,7 @@ import { getFinishTime, type RunTimes } from '../runs/run-status';
 const linkKindSchema = z.enum(['follow', 'tv']);
 export type LinkKind = z.infer<typeof linkKindSchema>;
 
-/** `runs/{run}/links/{kind}`: written by the server. The pack reads `follow`; no client reads `tv`. */
+/** `runs/{run}/links/{kind}`: only the server reads and writes it. */
 export const linkSchema = z.object({ id: linkKindSchema, token: idSchema });
 
 /** Resolves to the link's token, creating it on the first call. `follow` is for the pack and `tv` for admins. */
@@ -33,4 +33,9 @@ export function findLinkRefusal(kind: LinkKind, run: RunTimes & Pick<Run, 'tz'>,
   if (now > getFinishTime(run) + SHARE_LINK_VALID_AFTER_FINISH_MS) return { status: 'expired' };
   const hasStarted = now >= Math.min(run.startAt, run.startedAt ?? Infinity);
   return hasStarted || kind === 'tv' ? null : { status: 'notYet', startAt: run.startAt, tz: run.tz };
+}
+
+export function hasLinkLapsed(run: RunTimes & Pick<Run, 'tz'>, now: number): boolean {
+  const status = findLinkRefusal('follow', run, now)?.status;
+  return status === 'expired' || status === 'cancelled';
 }

@@ -7,6 +7,8 @@ import { palette, radii } from '@/theme';
 import { describePhoto, type DisplayedPhoto } from './displayed-photo';
 
 const PIN_SIZE = { width: 44, height: 44 };
+/** Beneath marks and runners. */
+const Z_INDEX = 1;
 /** Each pin is a native bitmap, and more than this many hide the trail. */
 const MAX_PIN_COUNT = 100;
 
@@ -40,7 +42,7 @@ export function usePhotoLayer(
       if (!position) return [];
       const url = photo.urls.thumbnail;
       const appearance = { url, isLoaded: url in loadedUrls };
-      return [{ id: photo.id, position, accessibilityLabel: describePhoto(photo), appearance, size: PIN_SIZE }];
+      return [{ id: photo.id, position, accessibilityLabel: describePhoto(photo), appearance, size: PIN_SIZE, zIndex: Z_INDEX }];
     });
     return createMapLayer({
       name: 'photo',

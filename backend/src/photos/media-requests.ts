@@ -5,7 +5,7 @@ import { UserError } from '@packhorn/domain/user-error';
 import type { Response } from 'express';
 import { HttpsError, type Request } from 'firebase-functions/https';
 import { z } from 'zod';
-import type { RequestContext } from '../platform/api';
+import { type RequestContext, requireActiveAccount } from '../platform/api';
 import { requirePackAccess, requireRole } from '../platform/authorization';
 import { requireRun } from '../platform/documents';
 import type { BackendContext } from '../platform/services';
@@ -29,14 +29,14 @@ const createNotFoundError = () => new HttpsError('not-found', 'There is no such 
 
 async function authenticateRequest(request: Request, context: BackendContext): Promise<RequestContext> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
-  // Checking for revocation refuses the unexpired token of a deleted account.
-  const claims = await context.auth.verifyIdToken(idToken, true).catch(() => null);
+  const claims = await context.auth.verifyIdToken(idToken).catch(() => null);
   if (!claims || 'tvRunId' in claims) throw new HttpsError('unauthenticated', 'Sign in to do this.');
   const caller = {
     userId: claims.uid,
     email: claims.email ?? null,
     isEmailVerified: claims.email_verified === true,
   };
+  await requireActiveAccount(context, caller);
   return { ...context, caller, now: Date.now() };
 }
 

@@ -9,7 +9,8 @@ import { readQuery } from '../platform/documents';
 export function createRunChunkReader(db: Firestore, runId: string): ChunkReader {
   const runReference = db.doc(`runs/${runId}`);
   return createChunkReader({
-    readChunksSince: (time) => readQuery(runReference.collection('trackPoints').where('endAt', '>=', time), trackChunkSchema),
+    readChunksSince: (time) =>
+      readQuery(runReference.collection('trackPoints').where('endAt', '>=', time), trackChunkSchema),
     async countChunksBefore(time) {
       const result = await runReference.collection('trackPoints').where('endAt', '<', time).count().get();
       return result.data().count;

@@ -24,13 +24,22 @@ function listSharedRunners(runId: string, recordings: Recording[], cutoffAt: num
 }
 
 async function readSharedPhotos(db: Firestore, run: Run, cutoffAt: number): Promise<Photo[]> {
-  const query = db.doc(`runs/${run.id}`).collection('photos').where('postedAt', '<=', cutoffAt).orderBy('postedAt', 'desc');
+  const query = db
+    .doc(`runs/${run.id}`)
+    .collection('photos')
+    .where('postedAt', '<=', cutoffAt)
+    .orderBy('postedAt', 'desc');
   const photos = await readQuery(query, photoSchema);
   return photos.filter(({ userId }) => !run.concealedHareIds.includes(userId));
 }
 
 /** The run as it was `SHARE_DELAY_MS` before `now`. */
-export async function buildSharedRun(db: Firestore, run: Run, recordings: Recording[], now: number): Promise<SharedRun> {
+export async function buildSharedRun(
+  db: Firestore,
+  run: Run,
+  recordings: Recording[],
+  now: number,
+): Promise<SharedRun> {
   const cutoffAt = now - SHARE_DELAY_MS;
   const [kennel, trail, photos] = await Promise.all([
     readDocument(db.doc(`kennels/${run.kennelId}`), kennelSchema),

@@ -4,7 +4,10 @@ import type { BackendContext } from '../platform/services';
 import { findLinkedRun, getOrCreateLinkToken } from './links';
 
 /** Trades a TV link's token for a custom token. The security rules end its access when the link expires. */
-export async function createTvSession({ db, auth }: BackendContext, token: string): Promise<TvSessionResponse> {
+export async function createTvSession(
+  { db, auth }: BackendContext,
+  token: string,
+): Promise<TvSessionResponse> {
   const run = await findLinkedRun(db, 'tv', token);
   if (!run) return { status: 'unknown' };
   const refusal = findLinkRefusal('tv', run, Date.now());

@@ -10,7 +10,9 @@ export const MAX_PHOTOS_PER_USER_AND_RUN = 100;
 
 export const NOT_AN_IMAGE_MESSAGE = "That file isn't a picture that Packhorn can open.";
 
-export const photoFormSchema = z.object({ caption: z.string().trim().max(CAPTION_MAX_LENGTH, `Keep it to ${CAPTION_MAX_LENGTH} characters.`) });
+export const photoFormSchema = z.object({
+  caption: z.string().trim().max(CAPTION_MAX_LENGTH, `Keep it to ${CAPTION_MAX_LENGTH} characters.`),
+});
 
 /** `runs/{run}/photos/{id}`. Its bytes are in `runs/{run}/media/{id}`, which only the server reads. */
 export const photoSchema = z.object({

@@ -27,7 +27,10 @@ export function createChunkReader(source: ChunkSource): ChunkReader {
 
   async function readChanges(): Promise<TrackChunk[] | null> {
     const since = lastReadAt - UPLOAD_DELAY_ALLOWANCE_MS;
-    const [recentChunks, olderCount] = await Promise.all([source.readChunksSince(since), source.countChunksBefore(since)]);
+    const [recentChunks, olderCount] = await Promise.all([
+      source.readChunksSince(since),
+      source.countChunksBefore(since),
+    ]);
     const recentById = indexById(recentChunks);
     const olderChunks = chunks.filter((chunk) => chunk.endAt < since && !recentById.has(chunk.id));
     return olderChunks.length === olderCount ? [...olderChunks, ...recentChunks] : null;

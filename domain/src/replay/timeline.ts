@@ -78,7 +78,16 @@ export function getRunnersAt(timelines: readonly Timeline[], time: number): Trac
     const position = getPositionAt(points, time);
     if (!position) return [];
     const activity = stoppedAt !== null && stoppedAt <= time ? 'finished' : 'moving';
-    return [{ ...runner, position, activity, segments: cutOutline(outline, position), tail: [], batteryPercent: null }];
+    return [
+      {
+        ...runner,
+        position,
+        activity,
+        segments: cutOutline(outline, position),
+        tail: [],
+        batteryPercent: null,
+      },
+    ];
   });
 }
 

@@ -19,7 +19,8 @@ export const getLinkTokenEndpoint = {
   output: idSchema,
 } satisfies Endpoint;
 
-export const getLinkUrl = (origin: string, kind: LinkKind, token: string): string => `${origin}/${kind}/${token}`;
+export const getLinkUrl = (origin: string, kind: LinkKind, token: string): string =>
+  `${origin}/${kind}/${token}`;
 
 export const linkRefusalSchema = z.union([
   z.object({ status: z.literal('notYet'), startAt: z.number(), tz: z.string() }),
@@ -28,7 +29,11 @@ export const linkRefusalSchema = z.union([
 export type LinkRefusal = z.infer<typeof linkRefusalSchema>;
 
 /** Returns null while the link is valid. A TV link also opens before the start, so that the screen can be set up. */
-export function findLinkRefusal(kind: LinkKind, run: RunTimes & Pick<Run, 'tz'>, now: number): LinkRefusal | null {
+export function findLinkRefusal(
+  kind: LinkKind,
+  run: RunTimes & Pick<Run, 'tz'>,
+  now: number,
+): LinkRefusal | null {
   if (run.cancelledAt !== null) return { status: 'cancelled' };
   if (now > getFinishTime(run) + SHARE_LINK_VALID_AFTER_FINISH_MS) return { status: 'expired' };
   const hasStarted = now >= Math.min(run.startAt, run.startedAt ?? Infinity);

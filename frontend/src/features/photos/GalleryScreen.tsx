@@ -29,7 +29,12 @@ function PhotoTile({ photo, onPress }: { photo: GalleryPhoto; onPress: () => voi
       style={styles.tile}
     >
       <View style={styles.thumbnail}>
-        <Image source={{ uri: photo.urls.thumbnail }} recyclingKey={photo.id} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: photo.urls.thumbnail }}
+          recyclingKey={photo.id}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
         {isQueued && (
           <View style={styles.queuedOverlay}>
             <Icon name="cloud-upload" />
@@ -44,7 +49,13 @@ function PhotoGrid({ run, photos }: { run: Run; photos: GalleryPhoto[] }) {
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const queuedCount = photos.filter(({ key }) => key === null).length;
   if (photos.length === 0) {
-    return <EmptyState icon="images" title="No photos yet" message="Add the first one. Photos taken on trail also show on the map." />;
+    return (
+      <EmptyState
+        icon="images"
+        title="No photos yet"
+        message="Add the first one. Photos taken on trail also show on the map."
+      />
+    );
   }
   return (
     <>
@@ -76,8 +87,20 @@ export function GalleryScreen({ run }: { run: Run }) {
   const { pickPhoto, isPicking, editor } = usePhotoPicker(run);
   const footer = (
     <View style={styles.buttons}>
-      <Button variant="secondary" icon="camera" label="Camera" disabled={isPicking} onPress={() => pickPhoto('camera')} />
-      <Button icon="images" label="Add a photo" isPending={isPicking} onPress={() => pickPhoto('library')} style={styles.mainButton} />
+      <Button
+        variant="secondary"
+        icon="camera"
+        label="Camera"
+        disabled={isPicking}
+        onPress={() => pickPhoto('camera')}
+      />
+      <Button
+        icon="images"
+        label="Add a photo"
+        isPending={isPicking}
+        onPress={() => pickPhoto('library')}
+        style={styles.mainButton}
+      />
     </View>
   );
   return (

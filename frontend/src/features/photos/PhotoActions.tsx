@@ -33,7 +33,9 @@ export function PhotoActions({ run, photo }: { run: Run; photo: Photo }) {
 
   return (
     <>
-      {!isOwner && <IconButton icon="flag-outline" label="Report photo" onPress={() => setIsReporting(true)} />}
+      {!isOwner && (
+        <IconButton icon="flag-outline" label="Report photo" onPress={() => setIsReporting(true)} />
+      )}
       {(isOwner || isAdmin) && (
         <IconButton
           icon="trash-outline"
@@ -44,7 +46,10 @@ export function PhotoActions({ run, photo }: { run: Run; photo: Photo }) {
         />
       )}
       {isReporting && (
-        <ReportSheet target={{ kind: 'photo', runId: run.id, photoId: photo.id }} onClose={() => setIsReporting(false)} />
+        <ReportSheet
+          target={{ kind: 'photo', runId: run.id, photoId: photo.id }}
+          onClose={() => setIsReporting(false)}
+        />
       )}
     </>
   );

@@ -59,7 +59,10 @@ export function PhotoEditor({ run, draft, onClose }: { run: Run; draft: PhotoDra
     const jpegUri = await encodeDraft(draft, crop);
     const { takenAt } = draft;
     const postedAt = Math.max(takenAt, getNow());
-    await enqueuePhoto({ id: randomUUID(), runId: run.id, userId, lat, lng, caption, takenAt, postedAt }, jpegUri);
+    await enqueuePhoto(
+      { id: randomUUID(), runId: run.id, userId, lat, lng, caption, takenAt, postedAt },
+      jpegUri,
+    );
     playSuccessHaptic();
     onClose();
     showToast(isOnline() ? 'Photo added' : "Photo saved. It uploads when you're back online.");
@@ -87,12 +90,19 @@ export function PhotoEditor({ run, draft, onClose }: { run: Run; draft: PhotoDra
   const footer = (
     <>
       <Segments options={ASPECT_RATIO_OPTIONS} value={aspectRatio} onChange={selectAspectRatio} />
-      <FormTextField control={control} name="caption" label="Caption" placeholder="Optional" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="caption"
+        label="Caption"
+        placeholder="Optional"
+        returnKeyType="done"
+      />
       {position && !isConcealedHare ? (
         <SwitchRow title="Show on the map" value={isOnMap} onChange={setIsOnMap} />
       ) : (
         <Text variant="caption">
-          {isConcealedHare ? 'Your trail is hidden' : 'This photo has no position'}, so it goes in the gallery only.
+          {isConcealedHare ? 'Your trail is hidden' : 'This photo has no position'}, so it goes in the gallery
+          only.
         </Text>
       )}
       <ErrorText message={postPhoto.errorMessage} />

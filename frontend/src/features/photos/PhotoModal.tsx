@@ -49,8 +49,19 @@ export function PhotoModal({ title, action, footer, onClose, children }: Props) 
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: palette.black },
-  bar: { minHeight: sizes.mapTarget, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  bar: {
+    minHeight: sizes.mapTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
   title: { flex: 1 },
   content: { flex: 1, overflow: 'hidden' },
-  footer: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', gap: space.sm, padding: space.gutter },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+  },
 });

@@ -34,7 +34,9 @@ function PhotoCaption({ photo, timeZone }: { photo: GalleryPhoto; timeZone: stri
         </Text>
       )}
       <Text variant="caption" isCentered>
-        {photo.key ? `${hashName} · ${formatLocalDateTime(photo.takenAt, timeZone, now)}` : 'Waiting to upload'}
+        {photo.key
+          ? `${hashName} · ${formatLocalDateTime(photo.takenAt, timeZone, now)}`
+          : 'Waiting to upload'}
       </Text>
     </View>
   );
@@ -54,7 +56,12 @@ export function PhotoViewer({ run, photos, photoId, onPhotoChange }: Props) {
 
   const footer = (
     <View style={styles.footer}>
-      <IconButton icon="chevron-back" label="Previous photo" disabled={index === 0} onPress={() => showNeighbor(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous photo"
+        disabled={index === 0}
+        onPress={() => showNeighbor(-1)}
+      />
       <PhotoCaption photo={photo} timeZone={run.tz} />
       <IconButton
         icon="chevron-forward"
@@ -71,7 +78,9 @@ export function PhotoViewer({ run, photos, photoId, onPhotoChange }: Props) {
       footer={footer}
       onClose={() => onPhotoChange(null)}
     >
-      <GestureDetector gesture={Gesture.Race(createFling(Directions.LEFT, 1), createFling(Directions.RIGHT, -1))}>
+      <GestureDetector
+        gesture={Gesture.Race(createFling(Directions.LEFT, 1), createFling(Directions.RIGHT, -1))}
+      >
         <View collapsable={false} style={styles.fill}>
           <Zoomable key={photo.id} isDoubleTapEnabled>
             <View testID="viewed-photo" style={styles.image}>

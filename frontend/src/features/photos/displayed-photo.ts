@@ -13,4 +13,5 @@ export function addPhotoUrls<T extends Pick<Photo, 'key'>>(
   return { ...photo, urls: { full: getUrl(photo.key, 'full'), thumbnail: getUrl(photo.key, 'thumbnail') } };
 }
 
-export const describePhoto = ({ caption }: DisplayedPhoto): string => (caption ? `Photo: ${caption}` : 'Photo');
+export const describePhoto = ({ caption }: DisplayedPhoto): string =>
+  caption ? `Photo: ${caption}` : 'Photo';

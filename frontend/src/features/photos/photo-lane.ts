@@ -26,7 +26,11 @@ export const photoLane: OutboxLane<QueuedPhoto> = {
       const imageUri = getQueuedImageUri(photo);
       // The file is removed only after both steps, so a record without one has already been sent.
       if (!imageUri) continue;
-      const key = await getServices().mediaStore.put({ runId, photoId: id, bytes: await readImageBytes(imageUri) });
+      const key = await getServices().mediaStore.put({
+        runId,
+        photoId: id,
+        bytes: await readImageBytes(imageUri),
+      });
       await setDoc(doc(db, `runs/${runId}/photos/${id}`), { ...fields, key });
       files.remove(getFileName(photo));
     }

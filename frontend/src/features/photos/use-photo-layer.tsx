@@ -42,7 +42,16 @@ export function usePhotoLayer(
       if (!position) return [];
       const url = photo.urls.thumbnail;
       const appearance = { url, isLoaded: url in loadedUrls };
-      return [{ id: photo.id, position, accessibilityLabel: describePhoto(photo), appearance, size: PIN_SIZE, zIndex: Z_INDEX }];
+      return [
+        {
+          id: photo.id,
+          position,
+          accessibilityLabel: describePhoto(photo),
+          appearance,
+          size: PIN_SIZE,
+          zIndex: Z_INDEX,
+        },
+      ];
     });
     return createMapLayer({
       name: 'photo',

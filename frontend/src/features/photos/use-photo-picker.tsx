@@ -13,7 +13,9 @@ interface PhotoPicker {
 
 export function usePhotoPicker(run: Run): PhotoPicker {
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
-  const pick = useToastedAction(async (source: PhotoSource) => setDraft(await pickPhotoDraft(source, run.tz)));
+  const pick = useToastedAction(async (source: PhotoSource) =>
+    setDraft(await pickPhotoDraft(source, run.tz)),
+  );
   return {
     pickPhoto: pick.run,
     isPicking: pick.isPending,

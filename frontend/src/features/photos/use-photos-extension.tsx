@@ -23,13 +23,24 @@ export function usePhotosExtension({ run, isInPack, closeMenu }: PackContext): P
   return {
     layers: [layer],
     control: (
-      <IconButton variant="map" icon="camera" label="Take a photo" disabled={isPicking} onPress={() => pickPhoto('camera')} />
+      <IconButton
+        variant="map"
+        icon="camera"
+        label="Take a photo"
+        disabled={isPicking}
+        onPress={() => pickPhoto('camera')}
+      />
     ),
     menuRows: <MenuRow icon="images" title="Gallery" onPress={openGallery} />,
     overlay: (
       <>
         {editor}
-        <PhotoViewer run={run} photos={photos ?? []} photoId={viewedPhotoId} onPhotoChange={setViewedPhotoId} />
+        <PhotoViewer
+          run={run}
+          photos={photos ?? []}
+          photoId={viewedPhotoId}
+          onPhotoChange={setViewedPhotoId}
+        />
       </>
     ),
   };

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { TimeRange } from '@packhorn/domain/replay/timeline';
-import { formatDuration } from '@packhorn/domain/time/format';
+import { formatDuration } from '@packhorn/domain/time/duration';
 import { getWallClock } from '@packhorn/domain/time/zoned-time';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';

@@ -31,7 +31,13 @@ export function ReplayPlayer({ run, timelines, range, trail, photos }: Props) {
   const playback = usePlayback(range);
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const finalFrame = useMemo(
-    (): RunFrame => ({ time: range.endAt, start: run.start, runners: getRunnersAt(timelines, range.endAt), trail, photos }),
+    (): RunFrame => ({
+      time: range.endAt,
+      start: run.start,
+      runners: getRunnersAt(timelines, range.endAt),
+      trail,
+      photos,
+    }),
     [range.endAt, run.start, timelines, trail, photos],
   );
   const camera = useOverviewCamera(finalFrame);

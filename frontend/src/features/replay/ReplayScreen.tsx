@@ -30,7 +30,13 @@ export function ReplayScreen({ run }: { run: Run }) {
   return (
     <Screen title="Replay">
       <RemoteView remote={timelines} subject="the replay">
-        {() => <EmptyState icon="footsteps" title="Nothing to replay" message="Nobody tracked this run. Next time, press Start in PackTrack." />}
+        {() => (
+          <EmptyState
+            icon="footsteps"
+            title="Nothing to replay"
+            message="Nobody tracked this run. Next time, press Start in PackTrack."
+          />
+        )}
       </RemoteView>
     </Screen>
   );

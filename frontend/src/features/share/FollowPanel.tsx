@@ -30,7 +30,8 @@ function describeProgress(runner: Runner, time: number): string {
 
 function RunnerRows({ frame, selectedRunnerId, onRunnerSelect }: Props) {
   const runners = [...frame.runners].sort((a, b) => a.hashName.localeCompare(b.hashName));
-  if (runners.length === 0) return <Text color="textMuted">Hashers appear here a minute after they start tracking.</Text>;
+  if (runners.length === 0)
+    return <Text color="textMuted">Hashers appear here a minute after they start tracking.</Text>;
   return runners.map((runner) => {
     const isSelected = runner.id === selectedRunnerId;
     const facts = [
@@ -64,7 +65,11 @@ export function FollowPanel(props: Props) {
         <Card title="Photos" icon="camera">
           <ScrollView horizontal contentContainerStyle={styles.row}>
             {frame.photos.slice(0, MAX_THUMBNAIL_COUNT).map((photo) => (
-              <Touchable key={photo.id} aria-label={describePhoto(photo)} onPress={() => onPhotoPress(photo.id)}>
+              <Touchable
+                key={photo.id}
+                aria-label={describePhoto(photo)}
+                onPress={() => onPhotoPress(photo.id)}
+              >
                 <Image source={{ uri: photo.urls.thumbnail }} style={styles.thumbnail} />
               </Touchable>
             ))}
@@ -85,5 +90,10 @@ const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.gutter },
   row: { flexDirection: 'row', gap: space.sm },
   dot: { width: space.lg, height: space.lg, borderRadius: radii.full },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.segment, backgroundColor: palette.inset },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.segment,
+    backgroundColor: palette.inset,
+  },
 });

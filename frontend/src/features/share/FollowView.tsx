@@ -96,10 +96,21 @@ export function FollowView(props: Props) {
             onUserPan={freezeCamera}
             onPhotoPress={setViewedPhotoId}
           />
-          <IconButton variant="map" icon="scan" label="Show the whole run" onPress={() => selectRunner(null)} style={styles.fitButton} />
+          <IconButton
+            variant="map"
+            icon="scan"
+            label="Show the whole run"
+            onPress={() => selectRunner(null)}
+            style={styles.fitButton}
+          />
         </View>
         <View style={isWide ? styles.sidePanel : styles.fill}>
-          <FollowPanel frame={frame} selectedRunnerId={selectedRunnerId} onRunnerSelect={selectRunner} onPhotoPress={setViewedPhotoId} />
+          <FollowPanel
+            frame={frame}
+            selectedRunnerId={selectedRunnerId}
+            onRunnerSelect={selectRunner}
+            onPhotoPress={setViewedPhotoId}
+          />
         </View>
       </View>
       {viewedPhoto && <PhotoLightbox photo={viewedPhoto} onClose={() => setViewedPhotoId(null)} />}
@@ -108,7 +119,13 @@ export function FollowView(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
   titles: { flex: 1, gap: 2 },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },

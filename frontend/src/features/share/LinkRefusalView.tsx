@@ -25,7 +25,13 @@ export function LinkRefusalView({ refusal }: { refusal: LinkRefusal }) {
         />
       );
     case 'cancelled':
-      return <EmptyState icon="close-circle" title="This run was cancelled" message="Ask for a link to the next one." />;
+      return (
+        <EmptyState
+          icon="close-circle"
+          title="This run was cancelled"
+          message="Ask for a link to the next one."
+        />
+      );
     case 'unknown':
       return (
         <EmptyState
@@ -40,5 +46,11 @@ export function LinkRefusalView({ refusal }: { refusal: LinkRefusal }) {
 /** Shown until a page's first response arrives. */
 export function LinkPendingView({ isDisconnected }: { isDisconnected: boolean }) {
   if (!isDisconnected) return <LoadingState message="Finding the pack…" />;
-  return <EmptyState icon="cloud-offline" title="Can't reach Packhorn" message="This page keeps trying by itself." />;
+  return (
+    <EmptyState
+      icon="cloud-offline"
+      title="Can't reach Packhorn"
+      message="This page keeps trying by itself."
+    />
+  );
 }

@@ -16,7 +16,8 @@ const TEXTS: Record<LinkKind, { title: string; explanation: string }> = {
   },
   tv: {
     title: 'TV view',
-    explanation: "Open this link in the big screen's browser. It shows everyone's position live, so don't pass it on.",
+    explanation:
+      "Open this link in the big screen's browser. It shows everyone's position live, so don't pass it on.",
   },
 };
 
@@ -33,7 +34,11 @@ export function LinkSheet({ run, kind, onClose }: { run: Run; kind: LinkKind; on
     <Sheet
       title={title}
       onClose={onClose}
-      footer={kind === 'tv' && <Button variant="neutral" icon="tv" label="Show on this device" onPress={openTvView} />}
+      footer={
+        kind === 'tv' && (
+          <Button variant="neutral" icon="tv" label="Show on this device" onPress={openTvView} />
+        )
+      }
     >
       <Text>{explanation}</Text>
       <RemoteView remote={url} subject="the link">

@@ -10,7 +10,12 @@ export function PhotoLightbox({ photo, onClose }: { photo: DisplayedPhoto; onClo
     <Modal aria-label="Photo" onRequestClose={onClose}>
       <View style={styles.page}>
         <IconButton icon="close" label="Close" onPress={onClose} />
-        <Image source={{ uri: photo.urls.full }} aria-label={describePhoto(photo)} resizeMode="contain" style={styles.image} />
+        <Image
+          source={{ uri: photo.urls.full }}
+          aria-label={describePhoto(photo)}
+          resizeMode="contain"
+          style={styles.image}
+        />
         <Text color="textStrong" isCentered style={styles.caption}>
           {photo.caption}
         </Text>

@@ -34,7 +34,12 @@ interface Props extends Omit<ComponentProps<typeof SceneMap>, 'layers' | 'onView
 
 function createTracksLayer(runners: TrackedRunner[]): MapLayer {
   const lines = runners.flatMap(({ id, segments }) =>
-    segments.map((path, index) => ({ id: `${id}-${index}`, path, color: getUserColor(id), width: TRACK_WIDTH_PX })),
+    segments.map((path, index) => ({
+      id: `${id}-${index}`,
+      path,
+      color: getUserColor(id),
+      width: TRACK_WIDTH_PX,
+    })),
   );
   return createMapLayer({ name: 'track', scene: { lines: lines.filter(({ path }) => path.length > 1) } });
 }

@@ -17,13 +17,28 @@ export function RunSharingRows({ run }: { run: Run }) {
   const [openLinkKind, setOpenLinkKind] = useState<LinkKind | null>(null);
   return (
     <>
-      <MenuRow icon="images" title="Gallery" subtitle="The pack's photos" onPress={() => router.push(`/run/${run.id}/gallery`)} />
+      <MenuRow
+        icon="images"
+        title="Gallery"
+        subtitle="The pack's photos"
+        onPress={() => router.push(`/run/${run.id}/gallery`)}
+      />
       {getRunStatus(run, now) === 'finished' && (
-        <MenuRow icon="play" title="Replay" subtitle="Watch the run again" onPress={() => router.push(`/run/${run.id}/replay`)} />
+        <MenuRow
+          icon="play"
+          title="Replay"
+          subtitle="Watch the run again"
+          onPress={() => router.push(`/run/${run.id}/replay`)}
+        />
       )}
       {isInPack && <ShareLinkRow run={run} onPress={() => setOpenLinkKind('follow')} />}
       {isAdmin && !hasLinkLapsed(run, now) && (
-        <MenuRow icon="tv" title="TV link" subtitle="The run on a big screen at the On Inn" onPress={() => setOpenLinkKind('tv')} />
+        <MenuRow
+          icon="tv"
+          title="TV link"
+          subtitle="The run on a big screen at the On Inn"
+          onPress={() => setOpenLinkKind('tv')}
+        />
       )}
       {openLinkKind && <LinkSheet run={run} kind={openLinkKind} onClose={() => setOpenLinkKind(null)} />}
     </>

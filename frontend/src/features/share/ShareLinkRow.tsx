@@ -5,5 +5,12 @@ import { useNow } from '@/platform/clock';
 
 export function ShareLinkRow({ run, onPress }: { run: Run; onPress: () => void }) {
   if (hasLinkLapsed(run, useNow())) return null;
-  return <MenuRow icon="share-social" title="Share link" subtitle="Friends and family follow in a browser" onPress={onPress} />;
+  return (
+    <MenuRow
+      icon="share-social"
+      title="Share link"
+      subtitle="Friends and family follow in a browser"
+      onPress={onPress}
+    />
+  );
 }

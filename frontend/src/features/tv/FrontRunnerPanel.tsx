@@ -14,7 +14,10 @@ const GLIDE_DURATION_MS = 2 * SECOND_MS;
 
 function FrontRunnerCamera({ frame, frontRunner }: { frame: RunFrame; frontRunner: TrackedRunner }) {
   const { lat, lng } = frontRunner.position;
-  const camera = useMemo(() => ({ center: { lat, lng }, zoom: ZOOM, glideDurationMs: GLIDE_DURATION_MS }), [lat, lng]);
+  const camera = useMemo(
+    () => ({ center: { lat, lng }, zoom: ZOOM, glideDurationMs: GLIDE_DURATION_MS }),
+    [lat, lng],
+  );
   return (
     <>
       <View style={styles.heading}>
@@ -25,7 +28,12 @@ function FrontRunnerCamera({ frame, frontRunner }: { frame: RunFrame; frontRunne
           {frontRunner.hashName}
         </Text>
       </View>
-      <RunMap testID="front-runner-map" frame={{ ...frame, runners: [frontRunner] }} camera={camera} isInteractive={false} />
+      <RunMap
+        testID="front-runner-map"
+        frame={{ ...frame, runners: [frontRunner] }}
+        camera={camera}
+        isInteractive={false}
+      />
     </>
   );
 }
@@ -36,12 +44,22 @@ export function FrontRunnerPanel({ frame }: { frame: RunFrame }) {
   const message = summarizePack(runners, time).isEveryoneIn ? 'Everyone is in' : 'No front runner right now';
   return (
     <TvPanel testID="front-runner">
-      {frontRunner ? <FrontRunnerCamera frame={frame} frontRunner={frontRunner} /> : <TvPanelMessage icon="flag" message={message} />}
+      {frontRunner ? (
+        <FrontRunnerCamera frame={frame} frontRunner={frontRunner} />
+      ) : (
+        <TvPanelMessage icon="flag" message={message} />
+      )}
     </TvPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
   name: { flex: 1 },
 });

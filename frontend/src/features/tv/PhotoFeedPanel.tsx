@@ -25,7 +25,12 @@ function Slideshow({ photos, captionLineCount }: Props) {
   if (!photo) return <TvPanelMessage icon="camera" message="Trail photos show up here" />;
   return (
     <>
-      <Image source={{ uri: photo.urls.full }} aria-label={describePhoto(photo)} resizeMode="contain" style={styles.image} />
+      <Image
+        source={{ uri: photo.urls.full }}
+        aria-label={describePhoto(photo)}
+        resizeMode="contain"
+        style={styles.image}
+      />
       {photo.caption !== '' && (
         <Text variant="rowTitle" numberOfLines={captionLineCount} isCentered style={styles.caption}>
           {photo.caption}

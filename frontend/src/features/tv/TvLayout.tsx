@@ -35,7 +35,12 @@ export function TvLayout({ run, frame, isConnected, isCompact, followUrl, distan
       <View style={styles.main}>
         <View style={styles.row}>
           {onClose && <IconButton icon="close" label="Close the TV view" onPress={onClose} />}
-          <Text role="heading" variant={isCompact ? 'sheetTitle' : 'tabTitle'} numberOfLines={1} style={styles.fill}>
+          <Text
+            role="heading"
+            variant={isCompact ? 'sheetTitle' : 'tabTitle'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
             {formatRunTitle(run)}
           </Text>
           {isConnected ? (

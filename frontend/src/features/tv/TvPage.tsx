@@ -33,7 +33,16 @@ function TvSessionView({ db, session }: { db: Firestore; session: TvSession & { 
   if (refusal) return <LinkRefusalView refusal={refusal} />;
 
   const followUrl = getLinkUrl(window.location.origin, 'follow', followToken);
-  return <TvView db={db} run={run} followUrl={followUrl} distanceUnit={getBrowserDistanceUnit()} getNow={getNow} getMediaUrl={getMediaPath} />;
+  return (
+    <TvView
+      db={db}
+      run={run}
+      followUrl={followUrl}
+      distanceUnit={getBrowserDistanceUnit()}
+      getNow={getNow}
+      getMediaUrl={getMediaPath}
+    />
+  );
 }
 
 /** The web page behind a TV link. */

@@ -19,7 +19,15 @@ export function TvScreen({ run }: { run: Run }) {
     <SafeAreaView style={styles.page}>
       <Stack.Screen options={{ orientation: 'landscape', autoHideHomeIndicator: true }} />
       <StatusBar hidden />
-      <TvView db={getServices().firebase.db} run={run} followUrl={followUrl} distanceUnit={distanceUnit} getNow={getNow} getMediaUrl={getServices().mediaStore.url} onClose={goBack} />
+      <TvView
+        db={getServices().firebase.db}
+        run={run}
+        followUrl={followUrl}
+        distanceUnit={distanceUnit}
+        getNow={getNow}
+        getMediaUrl={getServices().mediaStore.url}
+        onClose={goBack}
+      />
     </SafeAreaView>
   );
 }

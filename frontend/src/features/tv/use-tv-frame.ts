@@ -25,10 +25,18 @@ export interface TvSource {
 
 /** Always the pack's view of the trail, even when a hare opens the TV view, because the whole pub sees it. */
 function useTvTrail({ db, run }: TvSource, now: number): VisibleTrail {
-  const state = useTvDocument(db, useMemo(() => getTrailStateSpec(run.id), [run.id])).data;
-  const access = state === undefined ? 'none' : getTrailAccess(run, (state ?? DEFAULT_TRAIL_STATE).revealMode, now);
+  const state = useTvDocument(
+    db,
+    useMemo(() => getTrailStateSpec(run.id), [run.id]),
+  ).data;
+  const access =
+    state === undefined ? 'none' : getTrailAccess(run, (state ?? DEFAULT_TRAIL_STATE).revealMode, now);
   const specs = useMemo(
-    () => ({ marks: listMarkSpecs(run.id, access), lines: listLineSpecs(run.id, access), symbols: [getSymbolsSpec(run.kennelId)] }),
+    () => ({
+      marks: listMarkSpecs(run.id, access),
+      lines: listLineSpecs(run.id, access),
+      symbols: [getSymbolsSpec(run.kennelId)],
+    }),
     [run.id, run.kennelId, access],
   );
   const marks = useTvQueries(db, specs.marks).data ?? NO_ITEMS;
@@ -55,7 +63,12 @@ function useTvRunners({ db, run, getNow }: TvSource, members: PackMember[]): Tra
         const recorded = recordedById.get(userId);
         const state = livePack?.get(userId) ?? recorded;
         if (!state || run.concealedHareIds.includes(userId)) return [];
-        return { ...state, hashName, isHare: run.hareIds.includes(userId), segments: recorded?.segments ?? [] };
+        return {
+          ...state,
+          hashName,
+          isHare: run.hareIds.includes(userId),
+          segments: recorded?.segments ?? [],
+        };
       }),
     [run, members, recordedById, livePack],
   );
@@ -65,12 +78,18 @@ export function useTvFrame(source: TvSource): { frame: RunFrame; isConnected: bo
   const { db, run, getNow, getMediaUrl } = source;
   const time = useTvClock(getNow);
   const specs = useMemo(
-    () => ({ members: [{ collection: `runs/${run.id}/packMembers`, schema: packMemberSchema }], photos: [getPhotosSpec(run.id)] }),
+    () => ({
+      members: [{ collection: `runs/${run.id}/packMembers`, schema: packMemberSchema }],
+      photos: [getPhotosSpec(run.id)],
+    }),
     [run.id],
   );
   const members = useTvQueries(db, specs.members);
   const storedPhotos = useTvQueries(db, specs.photos).data ?? NO_ITEMS;
-  const photos = useMemo(() => storedPhotos.map((photo) => addPhotoUrls(photo, getMediaUrl)), [storedPhotos, getMediaUrl]);
+  const photos = useMemo(
+    () => storedPhotos.map((photo) => addPhotoUrls(photo, getMediaUrl)),
+    [storedPhotos, getMediaUrl],
+  );
   const runners = useTvRunners(source, members.data ?? NO_ITEMS);
   const trail = useTvTrail(source, time);
   return { frame: { time, start: run.start, runners, trail, photos }, isConnected: !members.isStale };

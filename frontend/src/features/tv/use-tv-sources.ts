@@ -43,7 +43,8 @@ export function useTvQueries<T>(db: Firestore, specs: QuerySpec<T>[]): Remote<T[
 
 export function useTvPack(db: Firestore, runId: string, getNow: () => number): PackState | undefined {
   const listen = useCallback(
-    ({ onServerData, onError }: SnapshotObserver<PackState>) => listenToPack({ db, runId, getNow, onPack: onServerData, onError }),
+    ({ onServerData, onError }: SnapshotObserver<PackState>) =>
+      listenToPack({ db, runId, getNow, onPack: onServerData, onError }),
     [db, runId, getNow],
   );
   return useListener(listen).data;
@@ -53,9 +54,17 @@ export function useTvChunks(db: Firestore, runId: string, getNow: () => number):
   const loadChunks = useMemo(() => {
     const readChunks = createChunkReader({
       readChunksSince: (time) =>
-        fetchQuery(db, { collection: `runs/${runId}/trackPoints`, schema: trackChunkSchema, where: [['endAt', '>=', time]] }),
+        fetchQuery(db, {
+          collection: `runs/${runId}/trackPoints`,
+          schema: trackChunkSchema,
+          where: [['endAt', '>=', time]],
+        }),
       async countChunksBefore(time) {
-        const query = buildQuery(db, { collection: `runs/${runId}/trackPoints`, schema: trackChunkSchema, where: [['endAt', '<', time]] });
+        const query = buildQuery(db, {
+          collection: `runs/${runId}/trackPoints`,
+          schema: trackChunkSchema,
+          where: [['endAt', '<', time]],
+        });
         return (await getCountFromServer(query)).data().count;
       },
     });

@@ -2,7 +2,14 @@ import { HOUR_MS } from '@packhorn/domain/constants';
 import { getLinkTokenEndpoint } from '@packhorn/domain/share/link';
 import { TV_SESSION_PATH } from '@packhorn/domain/share/tv-session';
 import { signInWithCustomToken } from 'firebase/auth';
-import { collection, doc, getDocFromServer, getDocsFromServer, setDoc } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { callEndpoint } from '@/platform/firebase/client';
 import { createHttpMediaStore } from '@/platform/media/http-media-store';
@@ -12,6 +19,8 @@ import { connectClient, disconnectClient } from '../../dev/servers/clients';
 import { admin, environment } from '../support/backend';
 import { createJpeg } from '../support/images';
 import { createLinkToken, createStartedRun } from '../support/sharing';
+
+setLogLevel('silent');
 
 const EXPIRED_TIMES = { startAt: Date.now() - 14 * HOUR_MS, finishedAt: Date.now() - 13 * HOUR_MS };
 

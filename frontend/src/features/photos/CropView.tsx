@@ -4,11 +4,9 @@ import { Image } from 'expo-image';
 import { type Dispatch, type SetStateAction, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { IconButton } from '@/components/ui/IconButton';
 import { palette, space } from '@/theme';
 
 const FRAME_MARGIN = space.lg;
-const ZOOM_STEP = 1.25;
 
 interface Props {
   uri: string;
@@ -69,17 +67,12 @@ function CropCanvas({ uri, imageSize, crop, onCropChange, viewSize }: Props & { 
   );
 }
 
-/** Pinch and pan move the image behind a fixed frame. The buttons zoom without a second finger. */
+/** Pinch and pan move the image behind a fixed frame. */
 export function CropView(props: Props) {
   const [viewSize, setViewSize] = useState<PixelSize>({ width: 0, height: 0 });
-  const applyZoom = (factor: number) => props.onCropChange((crop) => zoomCrop(crop, props.imageSize, factor));
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}>
       {viewSize.height > 2 * FRAME_MARGIN && <CropCanvas {...props} viewSize={viewSize} />}
-      <View style={styles.zoomButtons}>
-        <IconButton variant="map" icon="remove" label="Zoom out" onPress={() => applyZoom(1 / ZOOM_STEP)} />
-        <IconButton variant="map" icon="add" label="Zoom in" onPress={() => applyZoom(ZOOM_STEP)} />
-      </View>
     </View>
   );
 }
@@ -92,5 +85,4 @@ const styles = StyleSheet.create({
   thirds: { position: 'absolute', borderColor: palette.textStrong, opacity: 0.5 },
   middleColumn: { top: 0, bottom: 0, left: '33.3%', right: '33.3%', borderLeftWidth: 1, borderRightWidth: 1 },
   middleRow: { left: 0, right: 0, top: '33.3%', bottom: '33.3%', borderTopWidth: 1, borderBottomWidth: 1 },
-  zoomButtons: { position: 'absolute', right: space.sm, bottom: 0, flexDirection: 'row', gap: space.sm },
 });

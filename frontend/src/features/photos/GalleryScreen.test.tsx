@@ -1,5 +1,5 @@
 import { PHOTO_MAX_BYTES } from '@packhorn/domain/photos/photo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setDoc } from 'firebase/firestore';
 import { ToastHost } from '@/components/ui/toast';
 import { getLaneSender } from '@/platform/outbox/outbox';
@@ -41,7 +41,9 @@ beforeEach(() => {
   );
 });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
 
 async function postPhoto(sourceButtonName) {
   await pressButton(sourceButtonName);

@@ -64,7 +64,7 @@ function PhotoGrid({ run, photos }: { run: Run; photos: GalleryPhoto[] }) {
           <Banner
             icon="cloud-upload"
             title={`${formatCount(queuedCount, 'photo')} waiting to upload`}
-            message="Saved on this phone, even if you close the app."
+            message="Safe on this phone until there's a signal."
           />
         </View>
       )}

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Position } from '@packhorn/domain/geo/position';
-import { getLargestCrop } from '@packhorn/domain/photos/crop';
+import { getLargestCrop, zoomCrop } from '@packhorn/domain/photos/crop';
 import { photoFormSchema } from '@packhorn/domain/photos/photo';
 import type { Run } from '@packhorn/domain/runs/run';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { askConfirmation } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +27,7 @@ import { encodeDraft, getDraftPosition, type PhotoDraft } from './photo-draft';
 import { enqueuePhoto } from './photo-lane';
 import { PhotoModal } from './PhotoModal';
 
+const ZOOM_STEP = 1.25;
 /** A null aspect ratio is the image's own. */
 const ASPECT_RATIO_OPTIONS = [
   { value: null, label: 'Original' },
@@ -32,17 +35,26 @@ const ASPECT_RATIO_OPTIONS = [
   { value: 16 / 9, label: 'Wide' },
 ];
 
+interface Props {
+  run: Run;
+  draft: PhotoDraft;
+  /** A fix that the screen beneath already has, which saves waiting for a new one. */
+  knownFix: Fix | null;
+  onClose: () => void;
+}
+
 /** Keeps the first usable position, so that running on while typing a caption does not move the photo. */
-function useDraftPosition(draft: PhotoDraft): Position | null {
+function useDraftPosition(draft: PhotoDraft, knownFix: Fix | null): Position | null {
   const [position, setPosition] = useState(draft.position);
-  const candidate = getDraftPosition(draft, useLiveFix(draft.source === 'camera' && !position));
+  const liveFix = useLiveFix(draft.source === 'camera' && !position);
+  const candidate = getDraftPosition(draft, liveFix ?? knownFix);
   if (!position && candidate) setPosition(candidate);
   return position;
 }
 
-export function PhotoEditor({ run, draft, onClose }: { run: Run; draft: PhotoDraft; onClose: () => void }) {
+export function PhotoEditor({ run, draft, knownFix, onClose }: Props) {
   const userId = useUserId();
-  const position = useDraftPosition(draft);
+  const position = useDraftPosition(draft, knownFix);
   const isConcealedHare = run.concealedHareIds.includes(userId);
   const originalAspectRatio = draft.size.width / draft.size.height;
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
@@ -87,6 +99,13 @@ export function PhotoEditor({ run, draft, onClose }: { run: Run; draft: PhotoDra
     if (canClose) onClose();
   }
 
+  const applyZoom = (factor: number) => setCrop(zoomCrop(crop, draft.size, factor));
+  const zoomButtons = (
+    <>
+      <IconButton icon="remove-circle-outline" label="Zoom out" onPress={() => applyZoom(1 / ZOOM_STEP)} />
+      <IconButton icon="add-circle-outline" label="Zoom in" onPress={() => applyZoom(ZOOM_STEP)} />
+    </>
+  );
   const footer = (
     <>
       <Segments options={ASPECT_RATIO_OPTIONS} value={aspectRatio} onChange={selectAspectRatio} />
@@ -114,7 +133,7 @@ export function PhotoEditor({ run, draft, onClose }: { run: Run; draft: PhotoDra
     </>
   );
   return (
-    <PhotoModal title="New photo" footer={footer} onClose={confirmClose}>
+    <PhotoModal title="New photo" action={zoomButtons} footer={footer} onClose={confirmClose}>
       <CropView uri={draft.uri} imageSize={draft.size} crop={crop} onCropChange={setCrop} />
     </PhotoModal>
   );

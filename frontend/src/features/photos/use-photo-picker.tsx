@@ -1,4 +1,5 @@
 import type { Run } from '@packhorn/domain/runs/run';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { type ReactNode, useState } from 'react';
 import { type PhotoDraft, type PhotoSource, pickPhotoDraft } from './photo-draft';
 import { PhotoEditor } from './PhotoEditor';
@@ -11,7 +12,7 @@ interface PhotoPicker {
   editor: ReactNode;
 }
 
-export function usePhotoPicker(run: Run): PhotoPicker {
+export function usePhotoPicker(run: Run, knownFix: Fix | null = null): PhotoPicker {
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
   const pick = useToastedAction(async (source: PhotoSource) =>
     setDraft(await pickPhotoDraft(source, run.tz)),
@@ -19,6 +20,8 @@ export function usePhotoPicker(run: Run): PhotoPicker {
   return {
     pickPhoto: pick.run,
     isPicking: pick.isPending,
-    editor: draft && <PhotoEditor run={run} draft={draft} onClose={() => setDraft(null)} />,
+    editor: draft && (
+      <PhotoEditor run={run} draft={draft} knownFix={knownFix} onClose={() => setDraft(null)} />
+    ),
   };
 }

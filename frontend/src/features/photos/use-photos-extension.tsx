@@ -8,11 +8,11 @@ import { usePhotoLayer } from './use-photo-layer';
 import { usePhotoPicker } from './use-photo-picker';
 import { usePhotos } from './use-photos';
 
-export function usePhotosExtension({ run, isInPack, closeMenu }: PackContext): PackExtension {
+export function usePhotosExtension({ run, isInPack, fix, closeMenu }: PackContext): PackExtension {
   const photos = usePhotos(run.id, isInPack).data;
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const layer = usePhotoLayer(photos, setViewedPhotoId);
-  const { pickPhoto, isPicking, editor } = usePhotoPicker(run);
+  const { pickPhoto, isPicking, editor } = usePhotoPicker(run, fix);
   if (!isInPack) return {};
 
   function openGallery(): void {

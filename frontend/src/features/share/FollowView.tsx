@@ -63,14 +63,15 @@ function useFollowCamera(frame: RunFrame) {
     setFrozenCamera(null);
   }
 
-  return { camera, selectedRunnerId, selectRunner, freezeCamera: () => setFrozenCamera(camera) };
+  const isOverview = !frozenCamera && !center;
+  return { camera, isOverview, selectedRunnerId, selectRunner, freezeCamera: () => setFrozenCamera(camera) };
 }
 
 export function FollowView(props: Props) {
   const { sharedRun } = props;
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   const frame = useMemo(() => buildFrame(sharedRun), [sharedRun]);
-  const { camera, selectedRunnerId, selectRunner, freezeCamera } = useFollowCamera(frame);
+  const { camera, isOverview, selectedRunnerId, selectRunner, freezeCamera } = useFollowCamera(frame);
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const viewedPhoto = frame.photos.find(({ id }) => id === viewedPhotoId);
 
@@ -96,13 +97,15 @@ export function FollowView(props: Props) {
             onUserPan={freezeCamera}
             onPhotoPress={setViewedPhotoId}
           />
-          <IconButton
-            variant="map"
-            icon="scan"
-            label="Show the whole run"
-            onPress={() => selectRunner(null)}
-            style={styles.fitButton}
-          />
+          {!isOverview && (
+            <IconButton
+              variant="map"
+              icon="scan"
+              label="Show the whole run"
+              onPress={() => selectRunner(null)}
+              style={styles.fitButton}
+            />
+          )}
         </View>
         <View style={isWide ? styles.sidePanel : styles.fill}>
           <FollowPanel

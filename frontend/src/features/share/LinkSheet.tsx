@@ -16,8 +16,7 @@ const TEXTS: Record<LinkKind, { title: string; explanation: string }> = {
   },
   tv: {
     title: 'TV view',
-    explanation:
-      "Open this link in the big screen's browser. It shows everyone's position live, so don't pass it on.",
+    explanation: "Open this link in the TV's browser. It shows positions live, so don't pass it on.",
   },
 };
 

@@ -8,7 +8,7 @@ import type { RunFrame } from './RunMap';
 /** Bounds grow in steps of about 200 m, so the camera does not move with every new point. */
 const BOUNDS_STEP_DEG = 0.002;
 const MAX_ZOOM = 16;
-const PADDING = { x: space.xl, y: space.xl };
+const PADDING = { x: space.xl, y: space.xxl };
 const WORLD_BOUNDS: Bounds = { south: -55, west: -170, north: 70, east: 170 };
 
 const roundDown = (degrees: number) => Math.floor(degrees / BOUNDS_STEP_DEG) * BOUNDS_STEP_DEG;

@@ -80,7 +80,7 @@ export function TvLayout({ run, frame, isConnected, isCompact, followUrl, distan
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.md },
   main: { flex: 7, gap: space.sm },
-  side: { flex: 3, gap: space.sm },
+  side: { flex: 3, minWidth: 220, gap: space.sm },
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   map: { flex: 1, borderRadius: radii.standard },

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { TimeRange } from '@packhorn/domain/replay/timeline';
-import { formatDuration } from '@packhorn/domain/time/duration';
+import { formatElapsedTime } from '@packhorn/domain/tracking/figures';
 import { getWallClock } from '@packhorn/domain/time/zoned-time';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,7 +20,7 @@ interface Props {
 export function ReplayControls({ playback, range, timeZone }: Props) {
   const { time, isPlaying } = playback;
   const durationMs = range.endAt - range.startAt;
-  const elapsedText = formatDuration(time - range.startAt);
+  const elapsedText = formatElapsedTime(time - range.startAt);
   // Native sliders hold a 32-bit float, which cannot represent a timestamp.
   const fraction = (time - range.startAt) / durationMs;
   return (
@@ -30,7 +30,7 @@ export function ReplayControls({ playback, range, timeZone }: Props) {
           {elapsedText}
         </Text>
         <Text variant="caption" style={styles.fill}>
-          of {formatDuration(durationMs)}
+          of {formatElapsedTime(durationMs)}
         </Text>
         <Text variant="caption">{getWallClock(time, timeZone).time} local time</Text>
       </View>

@@ -35,8 +35,6 @@ export function TvView({ followUrl, distanceUnit, onClose, ...source }: Props) {
       {size.width > 0 && (
         <View style={[layoutSize, { transform: [{ scale }] }]}>
           <TvLayout
-            // A map fits its camera to the size at which it was mounted.
-            key={size.width > size.height ? 'landscape' : 'portrait'}
             run={source.run}
             frame={frame}
             isConnected={isConnected}

@@ -45,8 +45,13 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
-async function postPhoto(sourceButtonName) {
+async function openEditor(sourceButtonName) {
   await pressButton(sourceButtonName);
+  await screen.findByText('New photo', {}, { timeout: 10_000 });
+}
+
+async function postPhoto(sourceButtonName) {
+  await openEditor(sourceButtonName);
   await pressButton('Post photo');
   await screen.findByText('1 photo waiting to upload');
   return getSender().getSnapshot().pending[0];
@@ -85,8 +90,8 @@ test('a successful send deletes the queued image', async () => {
 });
 
 test('a caption of 281 characters is refused', async () => {
-  await pressButton('Camera');
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'a'.repeat(281));
+  await openEditor('Camera');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'a'.repeat(281));
   await pressButton('Post photo');
   expect(await screen.findByText('Keep it to 280 characters.')).toBeOnTheScreen();
 });

@@ -15,11 +15,13 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { getNow } from '@/platform/clock';
 import { readImageBytes } from '@/platform/media/image-files';
 
 /** How far a device fix may be from the moment of a camera shot and still give its position. */
 const MAX_FIX_TIME_DIFFERENCE_MS = 60 * SECOND_MS;
+const IOS_PICKER_DISMISSAL_MS = 500;
 const JPEG_QUALITY = 0.85;
 
 /** With these options the picker returns the original file, whose metadata is intact. */
@@ -56,6 +58,11 @@ async function pickAsset(source: PhotoSource): Promise<ImagePickerAsset | undefi
   return (await launchCameraAsync(PICKER_OPTIONS)).assets?.[0];
 }
 
+/** On iOS the picker returns while it is still closing, and no modal can be presented until it has closed. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+}
+
 async function measureUprightSize(uri: string): Promise<PixelSize> {
   const context = ImageManipulator.manipulate(uri);
   const image = await context.renderAsync().catch(throwNotAnImage);
@@ -72,10 +79,11 @@ export async function pickPhotoDraft(source: PhotoSource, timeZone: string): Pro
   requireAllowedSize(asset.fileSize ?? 0);
   const now = getNow();
   const metadata = readPhotoMetadata(await readImageBytes(asset.uri), timeZone);
+  const [size] = await Promise.all([measureUprightSize(asset.uri), waitForPickerDismissal()]);
   return {
     source,
     uri: asset.uri,
-    size: await measureUprightSize(asset.uri),
+    size,
     position: metadata.position,
     takenAt: source === 'camera' ? now : Math.max(0, Math.min(metadata.takenAt ?? now, now)),
   };

@@ -7,6 +7,7 @@ import { getRoutePosition } from '../route';
 import { createId } from '../seed/builders';
 import { createRandom } from './synthetic-run';
 
+const DEPARTURE_INTERVAL_MS = 25 * SECOND_MS;
 const STOP_INTERVAL_M = 700;
 /** Every third stop is a drink stop, and the others are checks. */
 const DRINK_STOP_PERIOD = 3;
@@ -17,7 +18,7 @@ const BATTERY_MS_PER_PERCENT = 8 * MINUTE_MS;
 interface HasherOptions {
   userId: string;
   speedMps: number;
-  seed: number;
+  index: number;
   route: readonly Position[];
   startAt: number;
 }
@@ -26,17 +27,17 @@ interface HasherOptions {
 export function createSimulatedHasher({
   userId,
   speedMps,
-  seed,
+  index,
   route,
   startAt,
 }: HasherOptions): (now: number) => TrackChunk[] {
-  const random = createRandom(seed);
+  const random = createRandom(index);
   const initialBatteryPercent = 45 + random() * 55;
   let recorder = createRecorder(userId, createId('launch'));
   let time = startAt;
   let distanceM = 0;
   let stopCount = 0;
-  let standingUntil = 0;
+  let standingUntil = startAt + index * DEPARTURE_INTERVAL_MS;
 
   function advanceOneSecond(): Fix {
     time += SECOND_MS;

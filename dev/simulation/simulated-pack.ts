@@ -29,9 +29,9 @@ async function simulateRun(
 ): Promise<'expiring' | 'closed'> {
   const route = prepareMapData();
   await addTrackers(db, run.id, hashers);
-  const simulations = hashers.map(({ id, speedMps, client }, seed) => ({
+  const simulations = hashers.map(({ id, speedMps, client }, index) => ({
     client,
-    advanceTo: createSimulatedHasher({ userId: id, speedMps, seed, route, startAt: run.startAt }),
+    advanceTo: createSimulatedHasher({ userId: id, speedMps, index, route, startAt: run.startAt }),
   }));
 
   while (Date.now() < run.startAt + RESTART_AFTER_MS) {

@@ -3,11 +3,14 @@ import type { Fix } from '@packhorn/domain/tracking/track-point';
 
 const REPEAT_AFTER_MS = 2.5 * SECOND_MS;
 
-/**
- * expo-location's web watcher does not ask the browser for high accuracy. A browser reports only changes,
- * so an unchanged position is repeated each second until the watch reports an error.
- */
-export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void> {
+type FixListener = (fix: Fix) => void;
+
+// Listeners share one watch, because a second watch gets no position until the position changes.
+const listeners = new Set<FixListener>();
+let stopWatch = () => {};
+
+/** A browser reports only changes, so an unchanged position is repeated each second until the watch fails. */
+function startWatch(onFix: FixListener): () => void {
   let lastFix: Fix | null = null;
   const watchId = navigator.geolocation.watchPosition(
     ({ coords }) => {
@@ -23,5 +26,15 @@ export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void>
   return () => {
     clearInterval(repeatTimer);
     navigator.geolocation.clearWatch(watchId);
+  };
+}
+
+// expo-location's web watcher does not ask the browser for high accuracy.
+export async function watchFixes(onFix: FixListener): Promise<() => void> {
+  if (listeners.size === 0) stopWatch = startWatch((fix) => listeners.forEach((listener) => listener(fix)));
+  listeners.add(onFix);
+  return () => {
+    listeners.delete(onFix);
+    if (listeners.size === 0) stopWatch();
   };
 }

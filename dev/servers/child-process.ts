@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { OFFLINE_VARIABLES, SetupError } from './environment';
 
 const START_TIMEOUT_MS = 300_000;
-const STOP_TIMEOUT_MS = 10_000;
+const STOP_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 200;
 const LOG_EXCERPT_LENGTH = 3_000;
 
@@ -18,7 +18,18 @@ interface ProcessOptions {
 export interface ManagedProcess {
   waitForOutput(text: string): Promise<void>;
   waitForSuccess(): Promise<void>;
+  /** Names a descendant that left the process group. From then on, stopping kills both without a graceful shutdown. */
+  adoptProcess(pid: number): void;
   stop(): Promise<void>;
+}
+
+function killProcess(pid: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(pid, signal);
+  } catch (error) {
+    const hasAlreadyExited = (error as NodeJS.ErrnoException).code === 'ESRCH';
+    if (!hasAlreadyExited) throw error;
+  }
 }
 
 /** Starts a process in its own group, logging to `logFile`. It is interrupted when this process exits. */
@@ -40,9 +51,13 @@ export function startProcess(
       `"${command} ${args[0]}" ${problem}. End of ${logFile}:\n${readLog().slice(-LOG_EXCERPT_LENGTH)}`,
     );
   const signalGroup = (signal: NodeJS.Signals) => {
-    if (child.pid && !hasExited()) process.kill(-child.pid, signal);
+    if (child.pid && !hasExited()) killProcess(-child.pid, signal);
   };
-  const interrupt = () => signalGroup('SIGINT');
+  let adoptedPid: number | undefined;
+  const interrupt = () => {
+    if (adoptedPid && !hasExited()) killProcess(adoptedPid, 'SIGKILL');
+    signalGroup(adoptedPid ? 'SIGKILL' : 'SIGINT');
+  };
   process.once('exit', interrupt);
   child.once('exit', () => process.off('exit', interrupt));
 
@@ -58,15 +73,14 @@ export function startProcess(
       await exit;
       if (child.exitCode !== 0) throw createFailure(`exited with code ${child.exitCode}`);
     },
+    adoptProcess(pid) {
+      adoptedPid = pid;
+    },
     async stop() {
       interrupt();
-      // A second interrupt makes the Firebase CLI kill its emulators without waiting for running Functions.
-      const timers = [
-        setTimeout(interrupt, STOP_TIMEOUT_MS / 2),
-        setTimeout(signalGroup, STOP_TIMEOUT_MS, 'SIGKILL'),
-      ];
+      const timer = setTimeout(signalGroup, STOP_TIMEOUT_MS, 'SIGKILL');
       await exit;
-      timers.forEach(clearTimeout);
+      clearTimeout(timer);
     },
   };
 }

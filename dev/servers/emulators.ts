@@ -62,3 +62,11 @@ export async function startEmulators(environment: Environment): Promise<ManagedP
     },
   );
 }
+
+export async function waitForEmulators({ urls }: Environment, emulators: ManagedProcess): Promise<void> {
+  await emulators.waitForOutput('All emulators ready');
+  // The CLI detaches the Firestore emulator, and its own shutdown waits a minute for running Functions.
+  const response = await fetch(`${urls.hub}/emulators`);
+  const { firestore } = (await response.json()) as { firestore: { pid: number } };
+  emulators.adoptProcess(firestore.pid);
+}

@@ -4,7 +4,7 @@ import { prepareMapData } from '../map/prepare-map-data';
 import { seedDemo } from '../seed/seed-demo';
 import { forwardAuthMail } from './auth-mail';
 import { startProcess } from './child-process';
-import { startEmulators } from './emulators';
+import { startEmulators, waitForEmulators } from './emulators';
 import { type Environment, ROOT_DIRECTORY } from './environment';
 import { exportHostedPages } from './hosted-pages';
 import { startNotificationRelay } from './notification-relay';
@@ -33,10 +33,7 @@ async function startBackend(
   );
   stopFunctions.push(emulators.stop, inbox.stop);
   stopFunctions.push(await startNotificationRelay(environment));
-  await Promise.all([
-    emulators.waitForOutput('All emulators ready'),
-    inbox.waitForOutput(String(ports.inbox)),
-  ]);
+  await Promise.all([waitForEmulators(environment, emulators), inbox.waitForOutput(String(ports.inbox))]);
   stopFunctions.push(forwardAuthMail(environment));
   if (options.hasDemoData) await seedDemo(environment);
 }

@@ -43,7 +43,11 @@ export function RootLayout() {
       <View style={[styles.content, !segments.includes(FULL_WIDTH_GROUP) && styles.column]}>
         <ThemeProvider value={NAVIGATION_THEME}>
           <Stack
-            screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'slide_from_right' }}
+            screenOptions={{
+              headerShown: false,
+              orientation: 'portrait_up',
+              animation: isMotionReduced ? 'none' : 'slide_from_right',
+            }}
             screenLayout={({ route, children }) =>
               route.name.startsWith(PUBLIC_GROUP) ? children : <SignInGate>{children}</SignInGate>
             }

@@ -24,6 +24,13 @@ interface IndexUpdate {
 
 const getShardDocument = (db: Firestore, { id }: { id: string }) => db.doc(`directoryShards/${id}`);
 
+/** A commit that the SDK retried after a lost response reports a conflict, although its shards are published. */
+async function deleteUnlistedShards(db: Firestore, shards: Shard[]): Promise<void> {
+  const manifest = await readDocument(db.doc(MANIFEST_PATH), manifestSchema);
+  const unlisted = shards.filter((shard) => !manifest?.shards.some(({ id }) => id === shard.id));
+  await Promise.all(unlisted.map((shard) => getShardDocument(db, shard).delete()));
+}
+
 /** New shards are written one by one, because together they can exceed the size limit of a commit. */
 async function publishShards(
   manifest: DocumentSnapshot,
@@ -40,7 +47,7 @@ async function publishShards(
   try {
     await batch.commit();
   } catch (error) {
-    if (isWriteConflict(error)) await Promise.all(added.map((shard) => getShardDocument(db, shard).delete()));
+    if (isWriteConflict(error)) await deleteUnlistedShards(db, added);
     throw error;
   }
 }

@@ -2,9 +2,10 @@ import { formatPlace, type Place } from '@packhorn/domain/places/place';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { LoadingState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/platform/session';
+import { palette } from '@/theme';
 import { buildExploreScene } from './explore-scene';
 import { ExploreMap } from './ExploreMap';
 import { FilterChips } from './FilterChips';
@@ -123,13 +124,15 @@ function ExploreContent({ isTab }: { isTab: boolean }) {
 export function ExploreScreen({ isTab }: { isTab: boolean }) {
   // The saved view belongs to a user, so it cannot be read before the session is known.
   const isRestored = useSession((session) => session.isRestored);
+  // Not a `Screen`: its keyboard avoidance would shrink the map just when a chosen place is fitted into it.
   return (
-    <Screen isTab={isTab} isScrollable={false}>
+    <SafeAreaView edges={isTab ? ['top', 'left', 'right'] : undefined} style={styles.page}>
       {isRestored ? <ExploreContent isTab={isTab} /> : <LoadingState message="Starting Packhorn…" />}
-    </Screen>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
   body: { flex: 1, overflow: 'hidden' },
 });

@@ -36,6 +36,52 @@ const SheetBackground = ({ style }: BottomSheetBackgroundProps) => (
   <View style={[style, styles.background]} />
 );
 
+interface HeaderProps {
+  explore: Explore;
+  results: ExploreResult[];
+  isExpanded: boolean;
+  onToggle: () => void;
+  /** Given while a pin is selected. */
+  onClearSelection?: () => void;
+}
+
+function ResultsHeader({ explore, results, isExpanded, onToggle, onClearSelection }: HeaderProps) {
+  const isOnline = useIsOnline();
+  const caption = onClearSelection ? 'at this pin' : MODE_CAPTIONS[explore.mode];
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-expanded={isExpanded}
+        accessibilityHint={isExpanded ? 'Shows the map' : 'Shows the whole list'}
+        onPress={onToggle}
+        style={styles.summary}
+      >
+        <Text testID="result-count" variant="barTitle">
+          {formatResultCount(results, explore.mode)}
+        </Text>
+        <View style={styles.captionRow}>
+          <Text
+            variant="caption"
+            color={isOnline ? 'textMuted' : 'caution'}
+            numberOfLines={1}
+            style={styles.caption}
+          >
+            {isOnline ? caption : 'offline: saved copy'}
+          </Text>
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={sizes.smallIcon} color="textMuted" />
+        </View>
+      </Touchable>
+      {onClearSelection ? (
+        <Button variant="link" label="Show all" onPress={onClearSelection} />
+      ) : (
+        <View style={styles.modes}>
+          <Segments options={MODE_OPTIONS} value={explore.mode} onChange={explore.setMode} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function ResultsSheet({
   directory,
   explore,
@@ -46,13 +92,11 @@ export function ResultsSheet({
 }: Props) {
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const isOnline = useIsOnline();
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   const results = useMemo(() => {
     const selection = new Set(selectedResults);
     return selectedResults ? visibleResults?.filter((result) => selection.has(result)) : visibleResults;
   }, [visibleResults, selectedResults]);
-  const caption = selectedResults ? 'at this pin' : MODE_CAPTIONS[explore.mode];
 
   return (
     <BottomSheet
@@ -70,49 +114,26 @@ export function ResultsSheet({
       onChange={(index) => setIsExpanded(index > 0)}
     >
       <View style={styles.handle} />
-      <RemoteView remote={directory} subject="the directory">
-        {() =>
-          results && (
-            <>
-              <View style={styles.header}>
-                <Touchable
-                  aria-expanded={isExpanded}
-                  accessibilityHint={isExpanded ? 'Shows the map' : 'Shows the whole list'}
-                  onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-                  style={styles.summary}
-                >
-                  <Text testID="result-count" variant="barTitle">
-                    {formatResultCount(results, explore.mode)}
-                  </Text>
-                  <View style={styles.captionRow}>
-                    <Text
-                      variant="caption"
-                      color={isOnline ? 'textMuted' : 'caution'}
-                      numberOfLines={1}
-                      style={styles.caption}
-                    >
-                      {isOnline ? caption : 'offline: saved copy'}
-                    </Text>
-                    <Icon
-                      name={isExpanded ? 'chevron-down' : 'chevron-up'}
-                      size={sizes.smallIcon}
-                      color="textMuted"
-                    />
-                  </View>
-                </Touchable>
-                {selectedResults ? (
-                  <Button variant="link" label="Show all" onPress={onClearSelection} />
-                ) : (
-                  <View style={styles.modes}>
-                    <Segments options={MODE_OPTIONS} value={explore.mode} onChange={explore.setMode} />
-                  </View>
-                )}
-              </View>
-              <ResultList explore={explore} results={results} />
-            </>
-          )
-        }
-      </RemoteView>
+      {directory.data === undefined && (
+        // Without a wrapper the message is centred in the whole sheet, most of which is off screen.
+        <View>
+          <RemoteView remote={directory} subject="the directory">
+            {() => null}
+          </RemoteView>
+        </View>
+      )}
+      {directory.data !== undefined && results && (
+        <>
+          <ResultsHeader
+            explore={explore}
+            results={results}
+            isExpanded={isExpanded}
+            onToggle={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+            onClearSelection={selectedResults && onClearSelection}
+          />
+          <ResultList explore={explore} results={results} />
+        </>
+      )}
     </BottomSheet>
   );
 }

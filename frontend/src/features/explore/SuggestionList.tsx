@@ -51,6 +51,7 @@ export function SuggestionList({ ref, query, entries, onSelectPlace }: Props) {
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
     >
       {query.trim() === '' && (
         <Text color="textMuted">

@@ -5,6 +5,7 @@ import { getCircleBounds, getPlaceViewBounds } from '@packhorn/domain/explore/pl
 import { listResults, type ResultMode } from '@packhorn/domain/explore/results';
 import type { Position } from '@packhorn/domain/geo/position';
 import type { Place } from '@packhorn/domain/places/place';
+import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import type { MapCamera } from '@/components/map/SceneMap';
@@ -20,12 +21,13 @@ import { readSavedView, saveView } from './saved-view';
 
 const MAX_PLACE_ZOOM = 11;
 
-/** One fix on each visit to the screen, if location is already allowed. The last one is kept meanwhile. */
-function useOwnPosition(): Position | null {
-  const fix = useSingleFix(useIsFocused());
-  const [position, setPosition] = useState<Position | null>(null);
-  if (fix && fix !== position) setPosition(fix);
-  return position;
+/** Takes one fix on each visit to the screen, if location is already allowed, and keeps the latest that it has seen. */
+function useOwnPosition(requestedFix: Fix | null): Position | null {
+  const visitFix = useSingleFix(useIsFocused());
+  const [latestFix, setLatestFix] = useState<Fix | null>(null);
+  const fix = requestedFix ?? visitFix;
+  if (fix && fix.t > (latestFix?.t ?? 0)) setLatestFix(fix);
+  return latestFix;
 }
 
 export type Explore = ReturnType<typeof useExplore>;
@@ -38,7 +40,8 @@ export function useExplore(entries: DirectoryEntry[] | undefined) {
   const [camera, setCamera] = useState<MapCamera>(savedView.camera);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isLocating, setIsLocating] = useState(false);
-  const ownPosition = useOwnPosition();
+  const requestedFix = useSingleFix(isLocating);
+  const ownPosition = useOwnPosition(requestedFix);
   const followedKennelIds = useFollowedKennelIds().data;
   const now = useNow(MINUTE_MS);
 
@@ -66,10 +69,10 @@ export function useExplore(entries: DirectoryEntry[] | undefined) {
     setCamera({ bounds, padding: CAMERA_PADDING, maxZoom: MAX_PLACE_ZOOM });
   }
 
-  if (isLocating && ownPosition) {
+  if (isLocating && requestedFix) {
     setIsLocating(false);
     setSearch({ ...search, place: null });
-    moveCamera(ownPosition, search.filters);
+    moveCamera(requestedFix, search.filters);
   }
 
   function setPlace(place: Place | null): void {

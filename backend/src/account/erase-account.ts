@@ -36,6 +36,7 @@ async function eraseOwnedDocuments(db: Firestore, userId: string): Promise<void>
     db.collectionGroup('photos').where('userId', '==', userId),
     db.collectionGroup('media').where('userId', '==', userId),
     db.collectionGroup('songState').where('setBy', '==', userId),
+    db.collection('attendance').where('userId', '==', userId).where('source', '==', 'self'),
     db.collection('priorRuns').where('userId', '==', userId),
     db.collection('historyExports').where('userId', '==', userId),
     db.collection('runNotices').where('userId', '==', userId),
@@ -54,6 +55,7 @@ async function eraseMessages(db: Firestore, userId: string): Promise<void> {
 
 /** Kennels keep their head counts and money records, without the link to the user. */
 async function anonymizeKennelRecords(db: Firestore, userId: string): Promise<void> {
+  // Without its user id, a duplicate would count as another attendee.
   await deleteQueryResults(
     db.collection('attendance').where('userId', '==', userId).where('syncState', '==', 'conflict'),
   );

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { durationsMs, palette } from '@/theme';
 
 const VIEW_BOX = '-100 -100 200 200';
-const ARROW_PATH = 'M 0 -60 L 36 42 L 0 22 L -36 42 Z';
+const ARROW_PATH = 'M 0 -60 L 34 -10 L 11 -10 L 11 54 L -11 54 L -11 -10 L -34 -10 Z';
 const MIN_DIAMETER = 180;
 const MAX_DIAMETER = 360;
 const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10);

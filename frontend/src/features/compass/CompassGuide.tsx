@@ -52,7 +52,10 @@ export function CompassGuide({ origin, target, now }: { origin: Fix; target: Com
   const distance = getDistanceParts(distanceM, unit);
   const hasArrived = distanceM <= ARRIVAL_RADIUS_M;
   const turnDeg = heading && getTurnDeg(heading.degrees, bearingDeg);
-  const instruction = turnDeg === null ? `Head ${getCompassPoint(bearingDeg).name}` : describeTurn(turnDeg);
+  const instruction =
+    turnDeg === null
+      ? `Head ${getCompassPoint(bearingDeg).name}`
+      : `${describeTurn(turnDeg)} · ${formatBearing(bearingDeg)}`;
   const warning = findWarning(origin, heading, now, unit);
 
   return (
@@ -78,7 +81,7 @@ export function CompassGuide({ origin, target, now }: { origin: Fix; target: Com
         isOnCourse={turnDeg !== null && isStraightAhead(turnDeg)}
       />
       <Text testID="compass-instruction" variant="smallFigure" isCentered>
-        {hasArrived ? "You're there" : `${instruction} · ${formatBearing(bearingDeg)}`}
+        {hasArrived ? "You're there" : instruction}
       </Text>
       {warning && (
         <Text variant="caption" color="caution" isCentered>

@@ -3,6 +3,7 @@ import { Banner } from '@/components/ui/Banner';
 import type { OwnLostAlert } from './use-own-lost-alert';
 
 const TEST_ID = 'own-lost-alert';
+const REVIEW_ACTION = { label: 'Review', onPress: () => router.navigate('/not-sent') };
 
 export function OwnAlertNotice({ ownAlert }: { ownAlert: OwnLostAlert }) {
   const foundAction = { label: "I'm found", onPress: ownAlert.resolveAlert };
@@ -26,7 +27,7 @@ export function OwnAlertNotice({ ownAlert }: { ownAlert: OwnLostAlert }) {
           icon="alert-circle"
           title="Alert not sent"
           message="It wasn't accepted. Phone a hare."
-          action={{ label: 'Review', onPress: () => router.navigate('/not-sent') }}
+          action={ownAlert.openAlert ? foundAction : REVIEW_ACTION}
         />
       );
     case 'sent':

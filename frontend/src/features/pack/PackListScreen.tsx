@@ -41,8 +41,9 @@ function groupIntoSections(entries: PackEntry[]) {
   })).filter(({ data }) => data.length > 0);
 }
 
+/** Also given for those who are in, because tracking can stop out on trail. */
 function describeLastPosition(entry: PackEntry, run: Run, now: number, unit: DistanceUnit): string | null {
-  if (!entry.position || !isStillOut(entry)) return null;
+  if (!entry.position) return null;
   const isFresh = entry.status === 'out' || entry.status === 'standing';
   return [
     run.start && `${formatDirection(getDirection(run.start, entry.position), unit)} of the start`,

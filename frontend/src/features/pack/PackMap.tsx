@@ -71,7 +71,7 @@ export function PackMap({
     ownFix: pack.fix,
     selectedRunnerId,
     unlabelledIds: lostEntries.map((entry) => entry.userId),
-    obstacles: [...startLayer.pins, ...lostLayer.pins],
+    obstacles: [...extensions.layers, startLayer, lostLayer].flatMap((layer) => layer.pins),
     onRunnerPress: onSelectRunner,
   });
 

@@ -9,14 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 import type { Viewport } from '@/platform/map-scene';
 import { space } from '@/theme';
 import { LostButton } from '../lost/LostButton';
-import { LostNotice } from '../lost/LostNotice';
 import { LostSheet } from '../lost/LostSheet';
-import { OwnAlertNotice } from '../lost/OwnAlertNotice';
 import { TrackingFigures } from '../tracking/TrackingFigures';
 import { useRunnerTrack } from '../tracking/use-runner-track';
-import { ConnectionNotice } from './ConnectionNotice';
 import { MapControls } from './MapControls';
 import { openPackTool } from './pack-routes';
+import { PackAlerts } from './PackAlerts';
 import { PackMap } from './PackMap';
 import { PackMenu } from './PackMenu';
 import { PackToolbar } from './PackToolbar';
@@ -76,6 +74,7 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
       <View style={styles.figures}>
         <TrackingFigures run={run} />
       </View>
+      <PackAlerts runId={run.id} pack={pack} selectedRunnerId={selectedRunnerId} onShowRunner={showRunner} />
       <View style={styles.mapArea}>
         <PackMap
           run={run}
@@ -89,17 +88,7 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
           onViewportChange={setViewport}
         />
         <View style={styles.notices}>
-          <OwnAlertNotice ownAlert={pack.ownAlert} />
-          <LostNotice
-            runId={run.id}
-            lostEntries={pack.lostEntries.filter(
-              (entry) => entry.userId !== pack.ownUserId && entry !== selectedEntry,
-            )}
-            ownPosition={ownPosition}
-            onSelect={showRunner}
-          />
           {!selectedEntry && extensions.notices}
-          <ConnectionNotice pack={pack} />
           {packCamera.isMeMode && <StatusPill icon="navigate" text="Me mode: the pack is hidden" />}
         </View>
         {!selectedEntry && (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { palette, radii, sizes, space } from '@/theme';
@@ -7,13 +7,14 @@ interface Props {
   icon: IconName;
   text: string;
   isWarning?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A one-line notice that needs no action. */
-export function StatusPill({ icon, text, isWarning = false }: Props) {
+export function StatusPill({ icon, text, isWarning = false, style }: Props) {
   const color = isWarning ? 'textOnBright' : 'textStrong';
   return (
-    <View role="status" style={[styles.pill, isWarning && styles.warning]}>
+    <View role="status" style={[styles.pill, isWarning && styles.warning, style]}>
       <Icon name={icon} size={sizes.smallIcon} color={color} />
       <Text variant="tag" color={color} style={styles.text}>
         {text}

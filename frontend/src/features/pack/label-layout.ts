@@ -5,6 +5,8 @@ export const LABEL_PADDING_PX = 6;
 export const MAX_LABEL_COUNT = 24;
 
 const MAX_NAME_WIDTH_PX = 124;
+/** A label may cover this much of a dot's edge. Otherwise runners in single file would get no names. */
+const DOT_RIM_PX = 4;
 
 /** In order of preference. */
 const LABEL_SIDES = ['top', 'bottom', 'right', 'left'] as const;
@@ -37,8 +39,10 @@ export function estimateTextWidth(text: string): number {
 export const estimateNameWidth = (name: string): number =>
   Math.min(MAX_NAME_WIDTH_PX, estimateTextWidth(name));
 
+/** The part of a dot that a label must not cover. */
 export function getDotRectangle({ center, dotSize }: Pick<LabelRequest, 'center' | 'dotSize'>): Rectangle {
-  return { x: center.x - dotSize / 2, y: center.y - dotSize / 2, width: dotSize, height: dotSize };
+  const side = dotSize - 2 * DOT_RIM_PX;
+  return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
 }
 
 export function getLabelRectangle({ center, dotSize, labelWidth }: LabelRequest, side: LabelSide): Rectangle {

@@ -133,10 +133,12 @@ function placeDotLabels(
     labelWidth,
     isEssential: priority === PRIORITIES.selected,
   }));
-  const pinRectangles = obstacles.map(({ position, size, anchor }) => {
-    const { x, y } = projection.toPixel(position);
-    return { x: x - anchor.x * size.width, y: y - anchor.y * size.height, ...size };
-  });
+  const pinRectangles = obstacles
+    .filter(({ position }) => projection.isVisible(position))
+    .map(({ position, size, anchor }) => {
+      const { x, y } = projection.toPixel(position);
+      return { x: x - anchor.x * size.width, y: y - anchor.y * size.height, ...size };
+    });
   return placeLabels(
     requests.filter(({ id }) => !unlabelledIds.includes(id)),
     [...requests.map(getDotRectangle), ...pinRectangles],

@@ -8,7 +8,7 @@ import type { Viewport } from '@/platform/map-scene';
 
 const WORLD_CAMERA = { center: { lat: 0, lng: 0 }, zoom: 1 };
 /** Keeps dots clear of one notice and the row of controls. */
-const OVERVIEW_PADDING = { x: 28, y: 60, bottom: 100 };
+const OVERVIEW_PADDING = { x: 40, y: 64, bottom: 100 };
 const SELECTION_PADDING = { x: 72, y: 64, bottom: 44 };
 const ME_MODE_ZOOM = 16.5;
 /** Shorter than the interval between fixes, so that the camera comes to rest and reports its viewport. */

@@ -10,8 +10,8 @@ import type { MapTheme, SceneLine, ScenePin } from '@/platform/map-scene';
 import { mapPalette, palette, radii } from '@/theme';
 
 const BADGE_SIZE = { width: 26, height: 26 };
-/** Below the runners. */
-const Z_INDEX = 16;
+/** Above ordinary runners, and below the user. */
+const Z_INDEX = 24;
 
 interface BadgeAppearance {
   kind: 'north' | 'centroid';

@@ -2,7 +2,7 @@ import { checkInFeature } from '@packhorn/backend/check-in/feature';
 import { syncCheckInsEndpoint } from '@packhorn/domain/check-in/operations';
 import { chargeCardEndpoint, settleCardPaymentEndpoint } from '@packhorn/domain/payments/card-payment';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildCheckIn } from '../../dev/seed/check-in-builders';
 import { TEST_CARD_COLLECTION } from '../../dev/test-cards';
 import { admin, factory } from '../support/backend';
@@ -14,6 +14,8 @@ import {
   listRunDocuments,
   readFields,
 } from '../support/officers';
+
+vi.mock('firebase-functions/logger');
 
 let run, officer, payer, request;
 

@@ -8,11 +8,13 @@ import {
 } from '@packhorn/domain/write-ups/write-up';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DRAFT_FAILURE_TRIGGER } from '../../dev/functions/canned-drafter';
 import { admin, factory, listMail } from '../support/backend';
 import { callAs } from '../support/functions';
 import { callWithServices, createMailingList, createManagedRun, readFields } from '../support/officers';
+
+vi.mock('firebase-functions/logger');
 
 let run, officer;
 

@@ -1,8 +1,6 @@
 import { factory } from '../support/backend';
 import { expect, expectAccessible, setOffline, test } from '../support/devices';
-import { createManagedRun, createProduct, listRunDocuments } from '../support/officers';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { clickButton, createManagedRun, createProduct, listRunDocuments } from '../support/officers';
 
 async function openCheckIn(openDevice, user, run) {
   const page = await openDevice({ user, path: `/run/${run.id}/check-in` });

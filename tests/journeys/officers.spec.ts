@@ -1,9 +1,8 @@
 import { DRAFT_FAILURE_TRIGGER } from '../../dev/functions/canned-drafter';
 import { factory, listMail } from '../support/backend';
 import { expect, expectAccessible, test } from '../support/devices';
-import { createManagedRun, readFields } from '../support/officers';
+import { clickButton, createManagedRun, readFields } from '../support/officers';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const getTextField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('an admin creates a run with the next number, a start and a hare', async ({ openDevice }) => {

@@ -39,3 +39,5 @@ export function callWithServices(services, user, feature, endpoint, input) {
   const handler = feature.handlers.find(({ name }) => name === endpoint.name);
   return handler.handle(input, { ...admin, ...services, caller, now: Date.now() });
 }
+
+export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();

@@ -84,6 +84,12 @@ test('cash uploaded in the background is counted while the cached ledger is outd
   expect(screen.getByTestId('cash-total')).toHaveTextContent('£5.00');
 });
 
+test('a run that was never loaded still takes check-ins, with a warning', async () => {
+  await renderCheckIn({ id: 'uncached' });
+  pressButton('Check in Ann');
+  expect(screen.getByTestId('sync-banner')).toHaveTextContent(/1 pending.*may be missing/);
+});
+
 test('the list shows when one profile is missing', async () => {
   await renderCheckIn({ hareIds: ['deleted'] });
   expect(screen.getByText('Unknown hasher')).toBeOnTheScreen();
@@ -98,7 +104,7 @@ test('a check-in on a free run adds nothing to the cash total', async () => {
 
 test('one tap also takes the fee while the cash switch is on', async () => {
   await renderCheckIn();
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Take £5.00 cash with each tap'), 'valueChange', true);
   pressButton('Check in Ann');
   expect(screen.getByTestId('cash-total')).toHaveTextContent('£5.00');
 });

@@ -22,6 +22,11 @@ export function CheckInScreen({ run }: { run: Run }) {
   const roster = useRoster(run, useHasherSearch(searchText).data);
   const openEntry = roster.data?.entries.find(({ id }) => id === openEntryId);
 
+  // A slow card payment can complete after the officer has opened another entry.
+  function closeEntry(entryId: string): void {
+    setOpenEntryId((currentId) => (currentId === entryId ? null : currentId));
+  }
+
   function addVisitor(visitorName: string): void {
     actions.checkIn(visitorName, { userId: null, visitorName });
     setIsAddingVisitor(false);
@@ -59,7 +64,7 @@ export function CheckInScreen({ run }: { run: Run }) {
                 run={run}
                 entry={openEntry}
                 products={data.products}
-                onClose={() => setOpenEntryId(null)}
+                onClose={() => closeEntry(openEntry.id)}
               />
             )}
           </>

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { space } from '@/theme';
 import { useCheckInActions } from './check-in-actions';
@@ -34,10 +35,9 @@ export function RosterList({ run, roster, searchText, onOpenEntry, onAddVisitor 
     playSuccessHaptic();
   }
 
-  // The totals give way to the results while the keyboard takes half the screen.
   const header = (
     <View style={styles.header}>
-      {searchText === '' && <TotalsCard run={run} ledger={roster} />}
+      <TotalsCard run={run} ledger={roster} />
       {run.feeMinor > 0 && (
         <SwitchRow
           title={`Take ${formatMoney(run.feeMinor, run.currency)} cash with each tap`}
@@ -45,6 +45,7 @@ export function RosterList({ run, roster, searchText, onOpenEntry, onAddVisitor 
           onChange={setTakesCashOnTap}
         />
       )}
+      <Text variant="caption">Tap to check in. Tap again to take payment or undo.</Text>
     </View>
   );
   return (
@@ -59,11 +60,12 @@ export function RosterList({ run, roster, searchText, onOpenEntry, onAddVisitor 
           onOpen={() => onOpenEntry(item.id)}
         />
       )}
-      ListHeaderComponent={header}
+      // Hidden during a search, when the keyboard leaves room for only a few rows.
+      ListHeaderComponent={searchText === '' ? header : null}
       ListEmptyComponent={
         <EmptyState
           icon="person-add"
-          title="Nobody by that name"
+          title="Nobody found"
           message="A visitor needs no account."
           action={{ label: 'Add as a visitor', onPress: onAddVisitor }}
         />

@@ -7,6 +7,11 @@ import { space } from '@/theme';
 import { RefusedRecordsBanner } from '../outbox/RefusedRecordsBanner';
 import type { Roster } from './use-roster';
 
+function describeSyncState({ hasStoredRecords }: Roster, isOnline: boolean): string {
+  if (!hasStoredRecords) return "This run's list hasn't loaded, so names and ticks may be missing.";
+  return isOnline ? 'Saved on this phone. Sending…' : 'Check-ins and cash will sync later.';
+}
+
 /** Sits below the list, so that a banner that comes and goes never moves a row under the officer's thumb. */
 export function SyncBanner({ runId, roster }: { runId: string; roster: Roster }) {
   const isOnline = useIsOnline();
@@ -23,14 +28,12 @@ export function SyncBanner({ runId, roster }: { runId: string; roster: Roster })
           action={{ label: 'Review', onPress: () => router.push(`/run/${runId}/conflicts`) }}
         />
       )}
-      {(!isOnline || pendingCount > 0) && (
+      {(!isOnline || !roster.hasStoredRecords || pendingCount > 0) && (
         <Banner
           testID="sync-banner"
           icon={isOnline ? 'cloud-upload' : 'cloud-offline'}
           title={pendingCount > 0 ? `${pendingCount} pending` : "You're offline"}
-          message={
-            isOnline ? 'Saved on this phone. Sending…' : 'Check-ins and cash sync when the signal is back.'
-          }
+          message={describeSyncState(roster, isOnline)}
         />
       )}
     </View>

@@ -10,10 +10,13 @@ import { useUserId } from '@/platform/session';
 import { useAcknowledgedOperations } from './acknowledged-operations';
 import { checkInLane } from './check-in-actions';
 import type { QueuedOperation } from './check-in-lane';
+import { treatOfflineAsEmpty } from './empty-when-offline';
 
 export interface LocalLedger extends Ledger {
   /** The number of people with a change in the outbox. */
   pendingCount: number;
+  /** False while offline, if this phone has never loaded the run's records. */
+  hasStoredRecords: boolean;
 }
 
 function listOperations(records: QueuedOperation[], runId: string): CheckInOperation[] {
@@ -50,9 +53,11 @@ export function useLedger(run: Run): Remote<LocalLedger> {
   const acknowledged = listOperations(useAcknowledgedOperations(run.id, isLive), run.id);
   const pending = listOperations(usePendingPayloads(checkInLane), run.id);
 
-  return mapRemote(chainRemote(storedAttendances, storedCharges), (charges) => {
+  const hasStoredRecords = Boolean(storedAttendances.data && storedCharges.data);
+  const remote = chainRemote(treatOfflineAsEmpty(storedAttendances), treatOfflineAsEmpty(storedCharges));
+  return mapRemote(remote, (charges) => {
     const stored = { attendances: storedAttendances.data ?? [], charges };
     const ledger = applyOperations(stored, [...acknowledged, ...pending], { run, officerId });
-    return { ...ledger, pendingCount: countAffectedAttendees(pending, ledger) };
+    return { ...ledger, pendingCount: countAffectedAttendees(pending, ledger), hasStoredRecords };
   });
 }

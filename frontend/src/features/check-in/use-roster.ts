@@ -10,12 +10,13 @@ import { useProfiles } from '../people/use-profiles';
 import { useProducts } from '../products/use-products';
 import { useKennelMemberships } from '../roles/use-kennel-people';
 import { useGoingUserIds } from '../runs/use-rsvps';
+import { treatOfflineAsEmpty } from './empty-when-offline';
 import { type LocalLedger, useLedger } from './use-ledger';
 
 export interface Roster extends LocalLedger {
   entries: NamedRosterEntry[];
   products: Product[];
-  /** Whether the products, the RSVPs and the members' names have loaded too. */
+  /** Whether the ledger, the products, the RSVPs and the members' names have all loaded. */
   isComplete: boolean;
 }
 
@@ -38,10 +39,10 @@ export function useRoster(run: Run, searchResults: Profile[] = []): Remote<Roste
     (membership) => !hasRole(membership, 'member') || profiles.has(membership.userId),
   );
 
-  return mapRemote(chainRemote(memberships, ledger), (data) => ({
+  return mapRemote(chainRemote(treatOfflineAsEmpty(memberships), ledger), (data) => ({
     ...data,
     entries: sortRoster(entries, indexById([...profiles.values(), ...searchResults])),
     products: products?.filter((product) => isOnSale(product, run)) ?? [],
-    isComplete: Boolean(products && goingUserIds && hasMemberNames),
+    isComplete: Boolean(data.hasStoredRecords && products && goingUserIds && hasMemberNames),
   }));
 }

@@ -20,8 +20,8 @@ import { RunRemovalButtons } from './RunRemovalButtons';
 import { StartField } from './StartField';
 
 const WALL_CLOCK_FIELDS = [
-  { mode: 'date', label: 'Date', flex: 3 },
-  { mode: 'time', label: 'Time', flex: 2 },
+  { mode: 'date', label: 'Date', flex: 6 },
+  { mode: 'time', label: 'Time', flex: 5 },
 ] as const;
 
 interface Props {

@@ -10,7 +10,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { useIsOnline } from '@/platform/network/connection';
-import { space } from '@/theme';
+import { palette, space } from '@/theme';
 import { useCheckInActions } from '../check-in/check-in-actions';
 import { useOfficerServices } from '../officers/use-officer-services';
 import { useCardPayment } from './use-card-payment';
@@ -95,7 +95,7 @@ export function PaymentButtons({ run, name, payer, cart, onPaid }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: space.sm },
+  container: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.hairline },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
 });

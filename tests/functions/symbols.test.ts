@@ -54,6 +54,12 @@ test('a retried save adds one symbol', async () => {
   expect(await readLegend()).toHaveLength(4);
 });
 
+test('a retry with another design is refused, not ignored', async () => {
+  const symbolId = randomUUID();
+  await saveSymbol({ symbolId });
+  await expect(saveSymbol({ symbolId, design: getLibraryDesign('hill') })).rejects.toThrow('earlier save');
+});
+
 test('an edited symbol keeps its index in the legend', async () => {
   await saveSymbol({ replacedSymbolId: 'default-falseTrail' });
   expect(await readLegend()).toEqual(['Check', 'View', 'Drink stop']);

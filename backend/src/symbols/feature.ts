@@ -10,6 +10,7 @@ import {
   SYMBOL_LIMIT_MESSAGE,
 } from '@packhorn/domain/symbols/symbol';
 import { HttpsError } from 'firebase-functions/https';
+import { isDeepStrictEqual } from 'node:util';
 import { createHandler, type RequestContext } from '../platform/api';
 import { requireRole } from '../platform/authorization';
 import type { BackendFeature } from '../platform/feature';
@@ -50,7 +51,13 @@ const saveSymbol = createHandler(
   saveSymbolEndpoint,
   ({ kennelId, symbolId, replacedSymbolId, design }, context) =>
     updateSymbols(context, kennelId, (symbols) => {
-      if (symbols.some(({ id }) => id === symbolId)) return [];
+      const stored = symbols.find(({ id }) => id === symbolId);
+      if (stored && isDeepStrictEqual(stored, { ...stored, ...design })) return [];
+      if (stored)
+        throw new HttpsError(
+          'already-exists',
+          'Your earlier save went through. Go back and edit that symbol.',
+        );
       if (replacedSymbolId === null) {
         requireCapacity(symbols);
         return [{ ...design, id: symbolId, status: 'active', sortIndex: getNextSortIndex(symbols) }];

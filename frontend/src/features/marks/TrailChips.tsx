@@ -1,7 +1,12 @@
-import { findNextStop, findUncalledCheck, getCallBearingDeg } from '@packhorn/domain/marks/guidance';
+import {
+  findNextStop,
+  findUncalledCheck,
+  getCallBearingDeg,
+  type NextStop,
+} from '@packhorn/domain/marks/guidance';
 import type { Mark } from '@packhorn/domain/marks/mark';
 import type { MarkGroup } from '@packhorn/domain/marks/mark-groups';
-import { formatDistance } from '@packhorn/domain/text/distance';
+import { type DistanceUnit, formatDistance } from '@packhorn/domain/text/distance';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { measurePath } from '@packhorn/domain/trail/measured-path';
 import { decodeSegments } from '@packhorn/domain/trail/trail-line';
@@ -14,6 +19,10 @@ import type { TrailView } from '../trail/use-visible-trail';
 import { keepIfLive } from './live-fix';
 import { useVisitTimes } from './mark-visits';
 import type { MarkActions } from './use-mark-actions';
+
+function describeStop({ group, distanceM, isAlongTrail }: NextStop, unit: DistanceUnit): string {
+  return `${group.symbol.label} ${formatDistance(distanceM, unit)}${isAlongTrail ? '' : ' direct'}`;
+}
 
 interface Props {
   runId: string;
@@ -43,17 +52,11 @@ export function TrailChips({ runId, lines, groups, fix, actions, onInspect, onOp
     else actions.callOnOn(check.anchor, bearingDeg);
   }
 
-  const stopLabel = nextStop && `${nextStop.group.symbol.label} ${formatDistance(nextStop.distanceM, unit)}`;
   return (
     <View style={styles.row}>
       <Chip icon="easel" label="Chalk talk" onPress={onOpenChalkTalk} />
-      {nextStop && stopLabel && (
-        <Chip
-          icon="beer"
-          label={stopLabel}
-          accessibilityLabel={`${stopLabel} ${nextStop.isAlongTrail ? 'along the trail' : 'in a straight line'}`}
-          onPress={() => onInspect(nextStop.group)}
-        />
+      {nextStop && (
+        <Chip icon="beer" label={describeStop(nextStop, unit)} onPress={() => onInspect(nextStop.group)} />
       )}
       {uncalledCheck && (
         <Chip

@@ -27,6 +27,12 @@ test('zoomed out, a hazard stands for the marks that it covers', () => {
   expect(listPinLabels([check, hazard], 13)).toEqual(['Caution, and 1 more']);
 });
 
+test('the mark that the user stands at is shown instead of a more important one', () => {
+  const arrow = buildMark({ ...ORIGIN, typeId: 'arrow', meaning: 'onTrail' });
+  const groups = groupMarks([check, arrow], addBuiltInSymbols([buildSymbol('arrow')]));
+  expect(buildMarksScene(groups, null, groups[1]).pins).toMatchObject([{ id: arrow.id }]);
+});
+
 test('a mark far outside the viewport has no pin', () => {
   expect(listPinLabels([buildMark(createPosition(2_000))], 17)).toEqual([]);
 });

@@ -13,7 +13,7 @@ export const MARK_PIN_SIZE = { width: 56, height: 56 };
 export const MARK_BADGE_SIZE = 34;
 const SMALL_BADGE_SIZE = 26;
 const MIN_FULL_SIZE_ZOOM = 15;
-const PIN_GAP_PX = 14;
+const PIN_GAP_PX = 10;
 const MARK_Z_INDEX = 8;
 /** Above the runners' dots, and below a lost hasher's pin. */
 const RAISED_Z_INDEX = 29;

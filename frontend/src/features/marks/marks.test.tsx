@@ -218,7 +218,7 @@ test('the map shows how far it is to the drink stop', async () => {
   await renderMap({
     marks: [buildMark({ ...createPosition(600), typeId: 'default-drinkStop', meaning: 'stop' })],
   });
-  expect(screen.getByText('Drink stop 600 m')).toBeOnTheScreen();
+  expect(screen.getByText('Drink stop 600 m direct')).toBeOnTheScreen();
 });
 
 test('the chalk talk opens from the copy on disk', async () => {

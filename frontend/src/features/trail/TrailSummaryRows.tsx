@@ -29,7 +29,7 @@ export function TrailSummaryRows({ run, trail, onNavigate }: Props) {
 
   return (
     <>
-      {isHare && (
+      {(isHare || status === 'recording') && (
         <MenuRow
           icon="trail-sign"
           title="Lay the trail"

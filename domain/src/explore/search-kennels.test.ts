@@ -46,3 +46,8 @@ test('two kennels with one short name are both found', () => {
 });
 
 test('punctuation alone finds nothing', () => expect(findIds(' ,. ')).toEqual([]));
+
+test("control characters in a kennel's name do not break the index", () => {
+  const entry = buildDirectoryEntry(buildKennel({ name: 'a\uffff\tb\nyeti' }), [], 0);
+  expect(searchKennels(buildKennelIndex([entry]), 'yetti', 10).kennels).toEqual([entry]);
+});

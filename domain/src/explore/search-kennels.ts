@@ -80,8 +80,9 @@ function scoreWord(index: KennelIndex, word: string, matchKinds: MatchKind[]): U
 function rankKennels(index: KennelIndex, words: string[], matchKinds: MatchKind[]): DirectoryEntry[] {
   const scoresByWord = words.map((word) => scoreWord(index, word, matchKinds));
   const matches: { kennel: DirectoryEntry; score: number }[] = [];
-  index.kennels.forEach((kennel, kennelIndex) => {
-    if (!scoresByWord.every((scores) => scores[kennelIndex])) return;
+  scoresByWord[0]?.forEach((firstScore, kennelIndex) => {
+    const kennel = firstScore > 0 && index.kennels[kennelIndex];
+    if (!kennel || !scoresByWord.every((scores) => scores[kennelIndex])) return;
     matches.push({
       kennel,
       score: scoresByWord.reduce((total, scores) => total + (scores[kennelIndex] ?? 0), 0),

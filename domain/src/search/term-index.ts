@@ -11,7 +11,7 @@ const PAGE_SIZE = 256;
 /** Shorter terms are one edit away from too many others. */
 const MIN_TERM_LENGTHS: Record<MatchKind, number> = { exact: 1, prefix: 1, typo: 4, typoPrefix: 5 };
 
-/** Terms must not contain tabs or line breaks. */
+/** Terms must not contain control characters or U+FFFF; `splitWords` removes both. */
 export function buildTermIndex(entries: Iterable<readonly [term: string, posting: number]>): TermIndex {
   const postingsByTerm = new Map<string, string>();
   for (const [term, posting] of entries) {
@@ -26,10 +26,20 @@ export function buildTermIndex(entries: Iterable<readonly [term: string, posting
     .join('');
 }
 
+/** Consecutive lines of an index, by character offset. */
+interface IndexRange {
+  index: TermIndex;
+  start: number;
+  end: number;
+}
+
+/** A term, and the range that holds it if it is indexed. */
+type Lookup = [term: string, range: IndexRange];
+
 /** Returns the offset of the first line whose term is not less than `term`. */
-function findLowerBound(index: TermIndex, term: string): number {
-  let low = 0;
-  let high = index.length;
+function findLowerBound({ index, start, end }: IndexRange, term: string): number {
+  let low = start;
+  let high = end;
   while (low < high) {
     const lineStart = index.lastIndexOf('\n', Math.floor((low + high) / 2) - 1) + 1;
     const termEnd = index.indexOf('\t', lineStart);
@@ -39,31 +49,38 @@ function findLowerBound(index: TermIndex, term: string): number {
   return low;
 }
 
-function readPostings(index: TermIndex, linePrefixes: Iterable<string>): number[] {
-  const postings: number[] = [];
-  for (const linePrefix of linePrefixes) {
-    let offset = findLowerBound(index, linePrefix.replace('\t', ''));
-    while (index.startsWith(linePrefix, offset)) {
-      const lineEnd = index.indexOf('\n', offset);
-      for (const encodedPosting of index.slice(index.indexOf('\t', offset) + 1, lineEnd).split(','))
-        postings.push(parseInt(encodedPosting, POSTING_RADIX));
-      offset = lineEnd + 1;
-    }
-  }
-  return postings;
+/** The lines whose term starts with `term`, or equals it when `isWholeTerm`. */
+function narrowRange(range: IndexRange, term: string, isWholeTerm = false): IndexRange {
+  const { index } = range;
+  const start = findLowerBound(range, term);
+  if (!index.startsWith(term, start)) return { index, start, end: start };
+  const end = findLowerBound({ index, start, end: range.end }, term + (isWholeTerm ? '\0' : '\uffff'));
+  return { index, start, end };
 }
 
-/** Lists the characters of one Unicode page that follow `prefix` in some term. */
-function listNextCharacters(index: TermIndex, prefix: string, page: number): string[] {
-  const characters: string[] = [];
-  const endOffset = findLowerBound(index, prefix + String.fromCharCode((page + 1) * PAGE_SIZE));
-  let offset = findLowerBound(index, prefix + String.fromCharCode(page * PAGE_SIZE));
-  while (offset < endOffset) {
-    const character = index.charAt(offset + prefix.length);
-    characters.push(character);
-    offset = findLowerBound(index, prefix + String.fromCharCode(character.charCodeAt(0) + 1));
+function appendPostings(postings: number[], { index, start, end }: IndexRange): void {
+  let offset = start;
+  while (offset < end) {
+    const lineEnd = index.indexOf('\n', offset);
+    for (const encodedPosting of index.slice(index.indexOf('\t', offset) + 1, lineEnd).split(','))
+      postings.push(parseInt(encodedPosting, POSTING_RADIX));
+    offset = lineEnd + 1;
   }
-  return characters;
+}
+
+/** Splits the terms that start with `prefix` by their next character, within one Unicode page. */
+function listBranches(range: IndexRange, prefix: string, page: number): Lookup[] {
+  const branches: Lookup[] = [];
+  const { index } = range;
+  const end = findLowerBound(range, prefix + String.fromCharCode((page + 1) * PAGE_SIZE));
+  let start = findLowerBound(range, prefix + String.fromCharCode(page * PAGE_SIZE));
+  while (start < end) {
+    const branchPrefix = index.slice(start, start + prefix.length + 1);
+    const branchRange = narrowRange({ index, start, end }, branchPrefix);
+    branches.push([branchPrefix, branchRange]);
+    start = branchRange.end;
+  }
+  return branches;
 }
 
 /** Doubling the wrong letter, as in "cincinatti", is two edits but one mistake. */
@@ -74,20 +91,25 @@ function listMovedDoubles(term: string): string[] {
   });
 }
 
-/** Lists the strings one deletion, transposition, substitution or insertion from `term` that could be indexed. */
-function listCorrections(index: TermIndex, term: string): string[] {
+/**
+ * Lists the strings one deletion, transposition, substitution or insertion from `term`. It walks the index like a
+ * trie, and stops where no term starts with the unedited head.
+ */
+function listCorrections(wholeRange: IndexRange, term: string): Lookup[] {
   // A mistyped letter is from the same alphabet as the rest.
   const page = Math.floor(term.charCodeAt(0) / PAGE_SIZE);
-  const corrections = new Set(listMovedDoubles(term));
-  for (let position = 0; position <= term.length; position++) {
+  const corrections = new Map(listMovedDoubles(term).map((correction) => [correction, wholeRange]));
+  let range = wholeRange;
+  for (let position = 0; position <= term.length && range.start < range.end; position++) {
     const head = term.slice(0, position);
     const tail = term.slice(position);
-    corrections.add(head + tail.slice(1));
-    corrections.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const character of listNextCharacters(index, head, page)) {
-      corrections.add(head + character + tail.slice(1));
-      corrections.add(head + character + tail);
+    corrections.set(head + tail.slice(1), range);
+    corrections.set(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2), range);
+    for (const [branchPrefix, branchRange] of listBranches(range, head, page)) {
+      corrections.set(branchPrefix + tail.slice(1), branchRange);
+      corrections.set(branchPrefix + tail, branchRange);
     }
+    range = narrowRange(range, head + tail.charAt(0));
   }
   corrections.delete(term);
   return [...corrections];
@@ -96,7 +118,12 @@ function listCorrections(index: TermIndex, term: string): string[] {
 /** The result may repeat a posting. Prefix matches include exact ones. */
 export function findPostings(index: TermIndex, term: string, matchKind: MatchKind): number[] {
   if (term.length < MIN_TERM_LENGTHS[matchKind]) return [];
-  const terms = matchKind === 'typo' || matchKind === 'typoPrefix' ? listCorrections(index, term) : [term];
+  const wholeRange = { index, start: 0, end: index.length };
+  const isCorrected = matchKind === 'typo' || matchKind === 'typoPrefix';
   const isWholeTerm = matchKind === 'exact' || matchKind === 'typo';
-  return readPostings(index, isWholeTerm ? terms.map((wholeTerm) => `${wholeTerm}\t`) : terms);
+  const lookups: Lookup[] = isCorrected ? listCorrections(wholeRange, term) : [[term, wholeRange]];
+  const postings: number[] = [];
+  for (const [lookupTerm, range] of lookups)
+    appendPostings(postings, narrowRange(range, lookupTerm, isWholeTerm));
+  return postings;
 }

@@ -6,7 +6,7 @@ import {
   type ResultMode,
   type ResultStatus,
 } from '@packhorn/domain/explore/results';
-import { containsPosition } from '@packhorn/domain/geo/bounds';
+import { type Bounds, containsPosition } from '@packhorn/domain/geo/bounds';
 import type { ScenePin, Viewport } from '@/platform/map-scene';
 
 export const PIN_SIZE = { width: 52, height: 62 };
@@ -37,6 +37,20 @@ export interface ResultScenePin extends ScenePin<ResultPinAppearance> {
   cluster: Cluster<ExploreResult>;
 }
 
+// Sorted results lie scattered in memory, so scanning a packed copy of their coordinates is several times faster.
+const coordinatesByResults = new WeakMap<readonly ExploreResult[], { lats: number[]; lngs: number[] }>();
+
+function filterByBounds(results: readonly ExploreResult[], bounds: Bounds): ExploreResult[] {
+  const { lats, lngs } = coordinatesByResults.get(results) ?? {
+    lats: results.map(({ lat }) => lat),
+    lngs: results.map(({ lng }) => lng),
+  };
+  coordinatesByResults.set(results, { lats, lngs });
+  return results.filter((_, index) =>
+    containsPosition(bounds, { lat: lats[index] ?? 0, lng: lngs[index] ?? 0 }),
+  );
+}
+
 function toPin(cluster: Cluster<ExploreResult>, mode: ResultMode): ResultScenePin {
   const { id, lat, lng, members } = cluster;
   const statusIndex = RESULT_STATUSES.findIndex((status) =>
@@ -65,6 +79,6 @@ export function buildExploreScene(
   mode: ResultMode,
   { bounds, zoom }: Viewport,
 ): { visibleResults: ExploreResult[]; pins: ResultScenePin[] } {
-  const visibleResults = results.filter((result) => containsPosition(bounds, result));
+  const visibleResults = filterByBounds(results, bounds);
   return { visibleResults, pins: clusterItems(visibleResults, zoom).map((cluster) => toPin(cluster, mode)) };
 }

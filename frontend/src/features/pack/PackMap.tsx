@@ -19,6 +19,8 @@ import type { PackExtensions } from './use-pack-extensions';
 
 /** Dots are drawn small, but each takes presses from a whole map target around it. */
 const PRESS_RADIUS_PX = sizes.mapTarget / 2;
+/** A mark's or photo's pin includes a transparent press area, so names avoid only its middle. */
+const EXTENSION_OBSTACLE_SIZE = { width: 20, height: 20 };
 
 interface Props {
   run: Run;
@@ -62,6 +64,9 @@ export function PackMap({
     trackLayers.push(createTrackLayer('selected-track', props.selectedTrack, getUserColor(selectedRunnerId)));
   const startLayer = createStartLayer(run.start);
   const lostLayer = createLostLayer({ lostEntries, ownUserId, onPress: onSelectRunner });
+  const extensionPins = extensions.layers.flatMap(({ pins }) =>
+    pins.map(({ position, anchor }) => ({ position, anchor, size: EXTENSION_OBSTACLE_SIZE })),
+  );
   const packLayer = createPackLayer({
     runners: packCamera.isMeMode ? pack.runners.filter((runner) => runner.id === ownUserId) : pack.runners,
     start: run.start,
@@ -71,7 +76,7 @@ export function PackMap({
     ownFix: pack.fix,
     selectedRunnerId,
     unlabelledIds: lostEntries.map((entry) => entry.userId),
-    obstacles: [...extensions.layers, startLayer, lostLayer].flatMap((layer) => layer.pins),
+    obstacles: [...extensionPins, ...startLayer.pins, ...lostLayer.pins],
     onRunnerPress: onSelectRunner,
   });
 

@@ -7,11 +7,16 @@ import { DOT_SIZES_PX, type RunnerAppearance, type RunnerLabel } from './runner-
 
 const GLYPH_SIZE = 13;
 
-const FLEX_DIRECTIONS: Record<LabelSide, ViewStyle['flexDirection']> = {
-  top: 'column-reverse',
-  bottom: 'column',
-  right: 'row',
-  left: 'row-reverse',
+/** The dot comes first and the label second. */
+const LAYOUTS_BY_SIDE: Record<LabelSide, ViewStyle> = {
+  top: { flexDirection: 'column-reverse' },
+  bottom: { flexDirection: 'column' },
+  right: { flexDirection: 'row' },
+  left: { flexDirection: 'row-reverse' },
+  topLeft: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  topRight: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  bottomLeft: { flexDirection: 'column', alignItems: 'flex-end' },
+  bottomRight: { flexDirection: 'column', alignItems: 'flex-start' },
 };
 
 function DotShape({ kind, color, isFrontRunner }: RunnerAppearance) {
@@ -31,6 +36,8 @@ function DotShape({ kind, color, isFrontRunner }: RunnerAppearance) {
           <View>{trophy || <Icon name="paw" size={GLYPH_SIZE} color="textOnBright" />}</View>
         </>
       );
+    case 'compact':
+      return <View style={[styles.circle, styles.thinCasing, fill]} />;
     default:
       return <View style={[styles.circle, fill]}>{trophy}</View>;
   }
@@ -61,7 +68,7 @@ export function RunnerPin(appearance: RunnerAppearance) {
   const { kind, label, isSelected } = appearance;
   const dotSize = DOT_SIZES_PX[kind];
   return (
-    <View style={[styles.pin, label && { flexDirection: FLEX_DIRECTIONS[label.side] }]}>
+    <View style={[styles.pin, label && LAYOUTS_BY_SIDE[label.side]]}>
       <View style={[styles.dot, { width: dotSize, height: dotSize }]}>
         <DotShape {...appearance} />
       </View>
@@ -77,6 +84,7 @@ const styles = StyleSheet.create({
   pin: { width: '100%', height: '100%', alignItems: 'center' },
   dot: { ...centered, padding: 1 },
   circle: { ...centered, ...casing, width: '100%', height: '100%', borderRadius: radii.full },
+  thinCasing: { borderWidth: 1 },
   ownRing: { backgroundColor: palette.textStrong },
   ownCore: { ...centered, width: 19, height: 19, borderRadius: radii.full },
   diamond: {

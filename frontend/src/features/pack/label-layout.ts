@@ -8,8 +8,17 @@ const MAX_NAME_WIDTH_PX = 124;
 /** A label may cover this much of a dot's edge. Otherwise runners in single file would get no names. */
 const DOT_RIM_PX = 4;
 
-/** In order of preference. */
-const LABEL_SIDES = ['top', 'bottom', 'right', 'left'] as const;
+/** In order of preference. A `topLeft` label sits above the dot and extends to the left. */
+const LABEL_SIDES = [
+  'top',
+  'bottom',
+  'right',
+  'left',
+  'topLeft',
+  'topRight',
+  'bottomLeft',
+  'bottomRight',
+] as const;
 export type LabelSide = (typeof LABEL_SIDES)[number];
 
 export interface Rectangle extends PixelPoint, PixelSize {}
@@ -45,18 +54,33 @@ export function getDotRectangle({ center, dotSize }: Pick<LabelRequest, 'center'
   return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
 }
 
-export function getLabelRectangle({ center, dotSize, labelWidth }: LabelRequest, side: LabelSide): Rectangle {
-  const size = { width: labelWidth, height: LABEL_HEIGHT_PX };
+/** The label's top left corner, relative to the dot's centre. */
+function getLabelOffset(side: LabelSide, dotSize: number, labelWidth: number): PixelPoint {
+  const radius = dotSize / 2;
+  const above = -radius - LABEL_HEIGHT_PX;
   switch (side) {
     case 'top':
-      return { x: center.x - labelWidth / 2, y: center.y - dotSize / 2 - LABEL_HEIGHT_PX, ...size };
+      return { x: -labelWidth / 2, y: above };
     case 'bottom':
-      return { x: center.x - labelWidth / 2, y: center.y + dotSize / 2, ...size };
+      return { x: -labelWidth / 2, y: radius };
     case 'right':
-      return { x: center.x + dotSize / 2, y: center.y - LABEL_HEIGHT_PX / 2, ...size };
+      return { x: radius, y: -LABEL_HEIGHT_PX / 2 };
     case 'left':
-      return { x: center.x - dotSize / 2 - labelWidth, y: center.y - LABEL_HEIGHT_PX / 2, ...size };
+      return { x: -radius - labelWidth, y: -LABEL_HEIGHT_PX / 2 };
+    case 'topLeft':
+      return { x: radius - labelWidth, y: above };
+    case 'topRight':
+      return { x: -radius, y: above };
+    case 'bottomLeft':
+      return { x: radius - labelWidth, y: radius };
+    case 'bottomRight':
+      return { x: -radius, y: radius };
   }
+}
+
+export function getLabelRectangle({ center, dotSize, labelWidth }: LabelRequest, side: LabelSide): Rectangle {
+  const offset = getLabelOffset(side, dotSize, labelWidth);
+  return { x: center.x + offset.x, y: center.y + offset.y, width: labelWidth, height: LABEL_HEIGHT_PX };
 }
 
 /** Rectangles that only touch, to within rounding, do not overlap. */
@@ -101,12 +125,13 @@ export function getPinGeometry(
   label: { side: LabelSide; width: number } | null,
 ): { size: PixelSize; anchor: PixelPoint } {
   if (!label) return { size: { width: dotSize, height: dotSize }, anchor: { x: 0.5, y: 0.5 } };
-  if (label.side === 'top' || label.side === 'bottom') {
-    const size = { width: Math.max(dotSize, label.width), height: dotSize + LABEL_HEIGHT_PX };
-    const fraction = dotSize / 2 / size.height;
-    return { size, anchor: { x: 0.5, y: label.side === 'bottom' ? fraction : 1 - fraction } };
-  }
-  const size = { width: dotSize + label.width, height: Math.max(dotSize, LABEL_HEIGHT_PX) };
-  const fraction = dotSize / 2 / size.width;
-  return { size, anchor: { x: label.side === 'right' ? fraction : 1 - fraction, y: 0.5 } };
+  const radius = dotSize / 2;
+  const { x, y } = getLabelOffset(label.side, dotSize, label.width);
+  const left = Math.min(x, -radius);
+  const top = Math.min(y, -radius);
+  const size = {
+    width: Math.max(x + label.width, radius) - left,
+    height: Math.max(y + LABEL_HEIGHT_PX, radius) - top,
+  };
+  return { size, anchor: { x: -left / size.width, y: -top / size.height } };
 }

@@ -24,6 +24,7 @@ export const FADED_OPACITY = 0.6;
 export const MAX_TAIL_COUNT = 40;
 export const GLIDE_DURATION_MS = 2 * SECOND_MS;
 
+const MAX_FULL_SIZE_DOT_COUNT = 60;
 const OWN_NAME = 'You';
 const TAIL_WIDTH_PX = 3;
 /** The user's own dot gets a fix every second. */
@@ -63,10 +64,15 @@ interface Dot {
   priority: number;
 }
 
-function getKind(runner: DrawnRunner, isOwn: boolean, isFrontRunner: boolean): RunnerKind {
-  if (isOwn) return 'own';
+function getKind(
+  runner: DrawnRunner,
+  isFrontRunner: boolean,
+  { ownUserId, runners }: PackSceneOptions,
+): RunnerKind {
+  if (runner.id === ownUserId) return 'own';
   if (runner.isHare) return 'hare';
-  return isFrontRunner ? 'frontRunner' : 'runner';
+  if (isFrontRunner) return 'frontRunner';
+  return runners.length > MAX_FULL_SIZE_DOT_COUNT ? 'compact' : 'runner';
 }
 
 function getNote(runner: DrawnRunner, now: number): string | null {
@@ -80,14 +86,14 @@ function getPriority(
   { now, selectedRunnerId }: PackSceneOptions,
 ): number {
   if (runner.id === selectedRunnerId) return PRIORITIES.selected;
-  if (kind !== 'runner') return PRIORITIES[kind];
+  if (kind !== 'runner' && kind !== 'compact') return PRIORITIES[kind];
   if (runner.activity === 'finished') return PRIORITIES.finished;
   return isStale(runner, now) ? PRIORITIES.stale : PRIORITIES.runner;
 }
 
 function createDot(runner: DrawnRunner, isFrontRunner: boolean, options: PackSceneOptions): Dot {
   const isOwn = runner.id === options.ownUserId;
-  const kind = getKind(runner, isOwn, isFrontRunner);
+  const kind = getKind(runner, isFrontRunner, options);
   const name = isOwn ? OWN_NAME : runner.hashName;
   const note = getNote(runner, options.now);
   const nameWidth = estimateNameWidth(name);

@@ -1,8 +1,15 @@
 import type { LabelSide } from './label-layout';
 
-export type RunnerKind = 'own' | 'hare' | 'frontRunner' | 'runner';
+/** `compact` is an ordinary runner in a large pack. */
+export type RunnerKind = 'own' | 'hare' | 'frontRunner' | 'runner' | 'compact';
 
-export const DOT_SIZES_PX: Record<RunnerKind, number> = { own: 32, hare: 32, frontRunner: 28, runner: 20 };
+export const DOT_SIZES_PX: Record<RunnerKind, number> = {
+  own: 32,
+  hare: 32,
+  frontRunner: 28,
+  runner: 20,
+  compact: 13,
+};
 
 export interface RunnerLabel {
   name: string;

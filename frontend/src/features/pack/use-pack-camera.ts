@@ -10,6 +10,7 @@ const WORLD_CAMERA = { center: { lat: 0, lng: 0 }, zoom: 1 };
 /** Keeps dots clear of one notice and the row of controls. */
 const OVERVIEW_PADDING = { x: 40, y: 64, bottom: 100 };
 const SELECTION_PADDING = { x: 72, y: 64, bottom: 44 };
+const SELECTION_MAX_ZOOM = 16;
 const ME_MODE_ZOOM = 16.5;
 /** Shorter than the interval between fixes, so that the camera comes to rest and reports its viewport. */
 const FOLLOW_DURATION_MS = 900;
@@ -88,7 +89,10 @@ export function usePackCamera({ overviewPositions, ownPosition, viewport }: Came
       const bounds = getBounds(positions);
       if (!bounds) return;
       setIsMeMode(false);
-      setMode({ name: 'selection', camera: { bounds, padding: SELECTION_PADDING } });
+      setMode({
+        name: 'selection',
+        camera: { bounds, padding: SELECTION_PADDING, maxZoom: SELECTION_MAX_ZOOM },
+      });
     },
     leaveSelection() {
       if (mode.name === 'selection') fitPack();

@@ -53,7 +53,8 @@ function Radar({ run, pack, origin }: { run: Run; pack: LivePack; origin: Fix })
     <>
       <ConnectionNotice pack={pack} />
       <Text variant="caption" isCentered>
-        {`${rangeText} · rings every ${formatDistance(RADAR_RING_SPACING_M, unit)}`}
+        {`Rings every ${formatDistance(RADAR_RING_SPACING_M, unit)}`}
+        {pack.remote.status === 'ready' && ` · ${rangeText}`}
       </Text>
     </>
   );

@@ -41,6 +41,10 @@ beforeEach(() => {
   for (const [cacheKey, data] of Object.entries(cacheEntries)) seedCache(cacheKey, data, officerId);
 });
 
+// FlatList renders further rows from a timer.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const toRecord = (operation) => ({ runId: run.id, officerId, description: '', operation });
 

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@packhorn/domain/constants';
 import { getDestination } from '@packhorn/domain/geo/sphere';
 import { getRecordingsEndpoint } from '@packhorn/domain/replay/recording';
 import { getLinkTokenEndpoint } from '@packhorn/domain/share/link';
-import { getSharedRunPath } from '@packhorn/domain/share/shared-run';
+import { getSharedRunPath } from '@packhorn/domain/share/following';
 import { decodeTrackPoints } from '@packhorn/domain/tracking/track-codec';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createSharedRunReader } from '../../backend/src/share/shared-run-reader';

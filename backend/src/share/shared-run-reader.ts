@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@packhorn/domain/constants';
 import type { ChunkReader } from '@packhorn/domain/replay/chunk-reader';
 import { findLinkRefusal } from '@packhorn/domain/share/link';
-import { SHARE_REFRESH_INTERVAL_MS, type SharedRunResponse } from '@packhorn/domain/share/shared-run';
+import { SHARE_REFRESH_INTERVAL_MS } from '@packhorn/domain/share/following';
+import type { SharedRunResponse } from '@packhorn/domain/share/shared-run';
 import type { Firestore } from 'firebase-admin/firestore';
 import { findLinkedRun } from './links';
 import { createRunChunkReader, readRecordings } from './recordings';

@@ -2,9 +2,10 @@ import { kennelSchema } from '@packhorn/domain/kennels/kennel';
 import { type Photo, photoSchema } from '@packhorn/domain/photos/photo';
 import type { Recording } from '@packhorn/domain/replay/recording';
 import { buildTimeline, getRunnersAt } from '@packhorn/domain/replay/timeline';
-import type { Run } from '@packhorn/domain/runs/run';
+import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { getFinishTime } from '@packhorn/domain/runs/run-status';
-import { SHARE_DELAY_MS, type SharedRun, sharedRunSchema } from '@packhorn/domain/share/shared-run';
+import { SHARE_DELAY_MS } from '@packhorn/domain/share/following';
+import { type SharedRun, sharedRunSchema } from '@packhorn/domain/share/shared-run';
 import { encodeTrackPoints } from '@packhorn/domain/tracking/track-codec';
 import type { Firestore } from 'firebase-admin/firestore';
 import { hash } from 'node:crypto';
@@ -47,8 +48,9 @@ export async function buildSharedRun(
     readSharedPhotos(db, run, cutoffAt),
   ]);
   return sharedRunSchema.parse({
-    ...run,
     status: 'open',
+    title: formatRunTitle(run),
+    start: run.start,
     kennelName: kennel?.name ?? '',
     cutoffAt,
     isFinished: cutoffAt >= getFinishTime(run),

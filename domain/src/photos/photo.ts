@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Position, positionSchema } from '../geo/position';
+import { positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
 import { UserError } from '../user-error';
 
@@ -28,10 +28,6 @@ export const photoSchema = z.object({
   postedAt: z.number(),
 });
 export type Photo = z.infer<typeof photoSchema>;
-
-export function getPhotoPosition({ lat, lng }: Pick<Photo, 'lat' | 'lng'>): Position | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 export function requireAllowedSize(byteCount: number): void {
   if (byteCount > PHOTO_MAX_BYTES) throw new UserError('That photo is over 15 MB. Choose a smaller one.');

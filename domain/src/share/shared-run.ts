@@ -1,16 +1,10 @@
 import { z } from 'zod';
-import { SECOND_MS } from '../constants';
 import { photoSchema } from '../photos/photo';
 import { runSchema } from '../runs/run';
 import { runnerTelemetrySchema } from '../tracking/track-chunk';
 import { trackPointSchema } from '../tracking/track-point';
 import { visibleTrailSchema } from '../trail/reveal';
-import { linkRefusalSchema } from './link';
-
-export const SHARE_DELAY_MS = 60 * SECOND_MS;
-export const SHARE_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-
-export const getSharedRunPath = (token: string): string => `/api/follow/${token}`;
+import type { LinkRefusal } from './link';
 
 const sharedRunnerSchema = runnerTelemetrySchema.pick({ distanceM: true, activity: true }).extend({
   /** An alias that holds for this run only. */
@@ -23,8 +17,10 @@ const sharedRunnerSchema = runnerTelemetrySchema.pick({ distanceM: true, activit
 });
 
 /** All that a follower receives. The server parses its response with this, which strips every other field. */
-export const sharedRunSchema = runSchema.pick({ title: true, number: true, start: true }).extend({
+export const sharedRunSchema = runSchema.pick({ start: true }).extend({
   status: z.literal('open'),
+  /** With the run's number. */
+  title: z.string(),
   kennelName: z.string(),
   /** Nothing in the response is newer than this. */
   cutoffAt: z.number(),
@@ -36,5 +32,4 @@ export const sharedRunSchema = runSchema.pick({ title: true, number: true, start
 });
 export type SharedRun = z.infer<typeof sharedRunSchema>;
 
-export const sharedRunResponseSchema = z.union([sharedRunSchema, linkRefusalSchema]);
-export type SharedRunResponse = z.infer<typeof sharedRunResponseSchema>;
+export type SharedRunResponse = SharedRun | LinkRefusal;

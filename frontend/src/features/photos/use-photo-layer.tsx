@@ -1,4 +1,3 @@
-import { getPhotoPosition } from '@packhorn/domain/photos/photo';
 import { useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
@@ -38,8 +37,8 @@ export function usePhotoLayer(
   const loadedUrls = useLoadedUrls();
   return useMemo(() => {
     const pins = (photos ?? []).flatMap((photo) => {
-      const position = getPhotoPosition(photo);
-      if (!position) return [];
+      if (photo.lat === null || photo.lng === null) return [];
+      const position = { lat: photo.lat, lng: photo.lng };
       const url = photo.urls.thumbnail;
       const appearance = { url, isLoaded: url in loadedUrls };
       return [

@@ -1,10 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@packhorn/domain/constants';
-import {
-  getSharedRunPath,
-  SHARE_REFRESH_INTERVAL_MS,
-  type SharedRunResponse,
-  sharedRunResponseSchema,
-} from '@packhorn/domain/share/shared-run';
+import { getSharedRunPath, SHARE_REFRESH_INTERVAL_MS } from '@packhorn/domain/share/following';
+import type { SharedRunResponse } from '@packhorn/domain/share/shared-run';
 import { useCallback } from 'react';
 import { fetchJson } from '@/platform/network/fetch-json';
 import { FollowView } from './FollowView';
@@ -21,8 +17,10 @@ function getPollDelayMs(response: SharedRunResponse): number | null {
 /** The web page behind a share link. */
 export function FollowPage({ token }: { token: string }) {
   const fetchSharedRun = useCallback(async () => {
-    const { json } = await fetchJson(getSharedRunPath(token), {}, REQUEST_TIMEOUT_MS);
-    return sharedRunResponseSchema.parse(json);
+    const { status, json } = await fetchJson(getSharedRunPath(token), {}, REQUEST_TIMEOUT_MS);
+    if (status >= 500) throw new Error(`The sharedRun function responded with status ${status}.`);
+    // The server validates this response; zod would be a third of the page's size.
+    return json as SharedRunResponse;
   }, [token]);
   const { data: response, hasFailed } = usePolling(fetchSharedRun, getPollDelayMs);
 

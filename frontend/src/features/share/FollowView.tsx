@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
 import { getMediaPath } from '@packhorn/domain/photos/media-path';
-import { formatRunTitle } from '@packhorn/domain/runs/run';
-import { SHARE_DELAY_MS, type SharedRun } from '@packhorn/domain/share/shared-run';
+import { SHARE_DELAY_MS } from '@packhorn/domain/share/following';
+import type { SharedRun } from '@packhorn/domain/share/shared-run';
 import { decodeTrackPoints } from '@packhorn/domain/tracking/track-codec';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -83,7 +83,7 @@ export function FollowView(props: Props) {
             {sharedRun.kennelName}
           </Text>
           <Text role="heading" variant={isWide ? 'tabTitle' : 'sheetTitle'} numberOfLines={2}>
-            {formatRunTitle(sharedRun)}
+            {sharedRun.title}
           </Text>
         </View>
         <StatusBadge {...getStatus(props)} />

@@ -2,7 +2,8 @@ import { EMPTY_ANNOTATION, type Mark } from '@packhorn/domain/marks/mark';
 import { getLibraryDesign } from '@packhorn/domain/symbols/library';
 import type { LibraryName } from '@packhorn/domain/symbols/library-paths';
 import type { MarkSymbol } from '@packhorn/domain/symbols/symbol';
-import { encodeSegments, type Segments, type TrailLine } from '@packhorn/domain/trail/trail-line';
+import { encodeSegments } from '@packhorn/domain/trail/segment-codec';
+import type { Segments, TrailLine } from '@packhorn/domain/trail/trail-line';
 import { createId, DEFAULT_POSITION } from './builders';
 
 /** An active symbol from the library, whose id is its `name`. */

@@ -10,11 +10,8 @@ import {
   setRevealModeEndpoint,
   uncoverTrailEndpoint,
 } from '@packhorn/domain/trail/reveal';
-import {
-  decodeSegments,
-  deleteTrailLineEndpoint,
-  getSegmentsLengthM,
-} from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import { deleteTrailLineEndpoint, getSegmentsLengthM } from '@packhorn/domain/trail/trail-line';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { markLane } from '@/features/marks/mark-lane';
 import { buildMark, buildTrailLine } from '../../dev/seed/trail-builders';

@@ -9,7 +9,8 @@ import {
   PACK_DOCUMENT_INTERVAL_MS,
   type PackView,
 } from '@packhorn/domain/tracking/pack-document';
-import { countActiveRunners, filterPack } from '@packhorn/domain/tracking/pack-state';
+import { filterPack } from '@packhorn/domain/tracking/pack-state';
+import { countActiveRunners } from '@packhorn/domain/tracking/runner-status';
 import type { Firestore } from 'firebase-admin/firestore';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseDocument } from '../platform/documents';

@@ -12,7 +12,8 @@ import {
   type RunnerProgress,
 } from '@packhorn/domain/trail/progress';
 import { isMarkVisible } from '@packhorn/domain/trail/reveal';
-import { decodeSegments, trailLineSchema } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import { trailLineSchema } from '@packhorn/domain/trail/trail-line';
 import {
   buildUncoveredLine,
   getReachedOffsetM,

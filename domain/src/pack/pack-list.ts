@@ -1,7 +1,8 @@
 import { indexById } from '../collections';
 import type { Position } from '../geo/position';
 import type { LostAlert } from '../lost/lost-alert';
-import { isStale, type Runner } from '../tracking/pack-state';
+import type { Runner } from '../tracking/pack-state';
+import { isStale } from '../tracking/runner-status';
 import { UNKNOWN_HASH_NAME } from '../users/user';
 
 /** `in` has stopped tracking, and `untracked` is in the pack with no position to show. */

@@ -1,4 +1,5 @@
-import { isStale, type RunnerState } from '../tracking/pack-state';
+import type { RunnerState } from '../tracking/pack-state';
+import { isStale } from '../tracking/runner-status';
 
 export interface PackSummary {
   /** Runners who have not stopped and whose position is fresh. */

@@ -1,6 +1,10 @@
 import simplify from 'simplify-js';
 import type { PixelPoint } from '../geo/mercator';
-import { MAX_POINTS_PER_STROKE, type Stroke, SYMBOL_BOX_SIZE } from './symbol';
+import type { Stroke } from './symbol';
+
+/** The side of the square in which every symbol is drawn. */
+export const SYMBOL_BOX_SIZE = 100;
+export const MAX_POINTS_PER_STROKE = 48;
 
 /** In symbol box units; removes the tremor of a finger. */
 const SIMPLIFY_TOLERANCE = 0.9;

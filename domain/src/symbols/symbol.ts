@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
 import { LIBRARY_NAMES } from './library-paths';
+import { MAX_POINTS_PER_STROKE, SYMBOL_BOX_SIZE } from './strokes';
 
 export const MAX_SYMBOLS_PER_KENNEL = 100;
 export const SYMBOL_LIMIT_MESSAGE = `A kennel can have ${MAX_SYMBOLS_PER_KENNEL} symbols. Retire one to make room.`;
 
-/** The side of the square in which every symbol is drawn. */
-export const SYMBOL_BOX_SIZE = 100;
 export const MAX_STROKES = 16;
-export const MAX_POINTS_PER_STROKE = 48;
 export const SYMBOL_TEXT_MAX_LENGTH = 4;
 const LABEL_MAX_LENGTH = 24;
 const EXPLANATION_MAX_LENGTH = 100;

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS, POSITION_STALE_AFTER_MS } from '../constants';
-import type { Position } from '../geo/position';
-import { getDistanceM } from '../geo/sphere';
+import { MINUTE_MS } from '../constants';
 import { continuesSegment } from './odometer';
 import { decodeChunk, runnerTelemetrySchema, type TrackChunk } from './track-chunk';
 import { type TrackPoint, trackPointSchema } from './track-point';
@@ -73,36 +71,4 @@ export function applyChunks(pack: PackState, chunks: readonly TrackChunk[]): Pac
 
 export function filterPack(pack: PackState, isKept: (userId: string) => boolean): PackState {
   return new Map([...pack].filter(([userId]) => isKept(userId)));
-}
-
-export function isStale(runner: Pick<RunnerState, 'position'>, now: number): boolean {
-  return now - runner.position.t > POSITION_STALE_AFTER_MS;
-}
-
-/** Whether the runner is still tracking and has a fresh position. */
-function isActive(runner: RunnerState, now: number): boolean {
-  return runner.activity !== 'finished' && !isStale(runner, now);
-}
-
-export function countActiveRunners(pack: PackState, now: number): number {
-  return [...pack.values()].filter((runner) => isActive(runner, now)).length;
-}
-
-/** The active runner farthest from `start` in a straight line. */
-export function findFrontRunner<T extends RunnerState>(
-  runners: readonly T[],
-  start: Position,
-  now: number,
-): T | null {
-  let frontRunner: T | null = null;
-  let maxDistanceM = -1;
-  for (const runner of runners) {
-    if (!isActive(runner, now)) continue;
-    const distanceM = getDistanceM(start, runner.position);
-    if (distanceM > maxDistanceM) {
-      frontRunner = runner;
-      maxDistanceM = distanceM;
-    }
-  }
-  return frontRunner;
 }

@@ -4,7 +4,8 @@ import { buildMark, buildTrailLine } from '../../../dev/seed/trail-builders';
 import { createPath, createPosition, LOOP } from '../testing/positions';
 import { measurePath, slicePath } from './measured-path';
 import { advanceReachedOffset, isMarkReached } from './progress';
-import { decodeSegments, getSegmentsLengthM } from './trail-line';
+import { decodeSegments } from './segment-codec';
+import { getSegmentsLengthM } from './trail-line';
 import { buildUncoveredLine, getReachedOffsetM, rewindUncoveredLine } from './uncovered-line';
 
 const RUN_START_AT = 1_000;

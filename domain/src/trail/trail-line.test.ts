@@ -4,14 +4,8 @@ import { createPath, createPosition, LOOP } from '../testing/positions';
 import { createLineDraft, getDraftSegments, reduceLineDraft } from './line-draft';
 import { findNearestOffsetM, measurePath } from './measured-path';
 import { simplifySegments } from './simplify-segments';
-import {
-  countPoints,
-  decodeSegments,
-  ENCODED_PATH_MAX_LENGTH,
-  encodeSegments,
-  getSegmentsLengthM,
-  MAX_POINTS_PER_LINE,
-} from './trail-line';
+import { decodeSegments, encodeSegments } from './segment-codec';
+import { countPoints, ENCODED_PATH_MAX_LENGTH, getSegmentsLengthM, MAX_POINTS_PER_LINE } from './trail-line';
 
 describe('encoding', () => {
   test('segments survive a round trip', () => {

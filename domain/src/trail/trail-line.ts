@@ -4,14 +4,12 @@ import type { Position } from '../geo/position';
 import { getPathLengthM } from '../geo/sphere';
 import { idSchema } from '../ids';
 import { CHALK_COLORS, type ChalkColor } from '../symbols/symbol';
-import { decodeTrackPoints, encodeTrackPoints } from '../tracking/track-codec';
 
 export const LINE_NAME_MAX_LENGTH = 30;
 export const MAX_POINTS_PER_LINE = 2_000;
 /** An encoded point takes at most 20 characters, and a segment separator one more. */
 export const ENCODED_PATH_MAX_LENGTH = 21 * MAX_POINTS_PER_LINE;
 
-const SEGMENT_SEPARATOR = '|';
 const LINE_COLORS = ['pink', 'blue', 'yellow', 'violet', 'orange', 'white'] as const;
 
 /** A path with gaps: nothing is drawn or measured between two segments. */
@@ -45,19 +43,6 @@ export const deleteTrailLineEndpoint = {
   input: z.object({ runId: idSchema, lineId: idSchema }),
   output: z.null(),
 } satisfies Endpoint;
-
-export function encodeSegments(segments: Segments): string {
-  return segments
-    .map((segment) => encodeTrackPoints(segment.map(({ lat, lng }) => ({ lat, lng, t: 0, accuracy: 0 }))))
-    .join(SEGMENT_SEPARATOR);
-}
-
-export function decodeSegments(path: string): Segments {
-  return path
-    .split(SEGMENT_SEPARATOR)
-    .map((encoded) => decodeTrackPoints(encoded).map(({ lat, lng }) => ({ lat, lng })))
-    .filter((segment) => segment.length > 0);
-}
 
 export function getSegmentsLengthM(segments: Segments): number {
   return segments.reduce((total, segment) => total + getPathLengthM(segment), 0);

@@ -3,7 +3,8 @@ import { MINUTE_MS } from '../constants';
 import type { Position } from '../geo/position';
 import { findNearestOffsetM, type MeasuredPath, measurePath, slicePath } from './measured-path';
 import { MATCH_WINDOW_M, ON_LINE_RADIUS_M } from './progress';
-import { decodeSegments, encodeSegments, type MapLine, type TrailLine, trailLineSchema } from './trail-line';
+import { decodeSegments, encodeSegments } from './segment-codec';
+import { type MapLine, type TrailLine, trailLineSchema } from './trail-line';
 
 /** Longer than the delay of a share link. */
 const HISTORY_DURATION_MS = 3 * MINUTE_MS;

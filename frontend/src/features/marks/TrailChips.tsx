@@ -9,7 +9,7 @@ import type { MarkGroup } from '@packhorn/domain/marks/mark-groups';
 import { type DistanceUnit, formatDistance } from '@packhorn/domain/text/distance';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { measurePath } from '@packhorn/domain/trail/measured-path';
-import { decodeSegments } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
 import type { Position } from '@packhorn/domain/geo/position';
 import { formatAge } from '@packhorn/domain/time/format';
-import { findFrontRunner, isStale, type Runner } from '@packhorn/domain/tracking/pack-state';
+import type { Runner } from '@packhorn/domain/tracking/pack-state';
+import { findFrontRunner, isStale } from '@packhorn/domain/tracking/runner-status';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { createViewportProjection, type ViewportProjection } from '@/components/map/viewport-projection';
 import { getUserColor } from '@/components/user-color';

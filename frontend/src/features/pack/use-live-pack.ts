@@ -7,7 +7,8 @@ import {
 } from '@packhorn/domain/pack/pack-list';
 import type { Run } from '@packhorn/domain/runs/run';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
-import { findFrontRunner, type Runner } from '@packhorn/domain/tracking/pack-state';
+import type { Runner } from '@packhorn/domain/tracking/pack-state';
+import { findFrontRunner } from '@packhorn/domain/tracking/runner-status';
 import type { Fix } from '@packhorn/domain/tracking/track-point';
 import { useMemo } from 'react';
 import { useNow } from '@/platform/clock';

@@ -1,6 +1,7 @@
 import { formatDistance } from '@packhorn/domain/text/distance';
 import { formatAge } from '@packhorn/domain/time/format';
-import { isStale, type Runner } from '@packhorn/domain/tracking/pack-state';
+import type { Runner } from '@packhorn/domain/tracking/pack-state';
+import { isStale } from '@packhorn/domain/tracking/runner-status';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

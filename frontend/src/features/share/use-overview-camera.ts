@@ -1,5 +1,5 @@
 import { type Bounds, getBounds } from '@packhorn/domain/geo/bounds';
-import { decodeSegments } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { useMemo } from 'react';
 import type { MapCamera } from '@/components/map/SceneMap';
 import { space } from '@/theme';

@@ -1,4 +1,4 @@
-import { SYMBOL_BOX_SIZE } from '@packhorn/domain/symbols/symbol';
+import { SYMBOL_BOX_SIZE } from '@packhorn/domain/symbols/strokes';
 import Svg, { Path } from 'react-native-svg';
 
 const DEFAULT_STROKE_WIDTH = 9;

@@ -1,6 +1,6 @@
 import type { PixelPoint } from '@packhorn/domain/geo/mercator';
-import { buildStrokesPath, createStroke } from '@packhorn/domain/symbols/strokes';
-import { MAX_STROKES, type Stroke, SYMBOL_BOX_SIZE } from '@packhorn/domain/symbols/symbol';
+import { buildStrokesPath, createStroke, SYMBOL_BOX_SIZE } from '@packhorn/domain/symbols/strokes';
+import { MAX_STROKES, type Stroke } from '@packhorn/domain/symbols/symbol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

@@ -6,7 +6,8 @@ import {
   type PackDocument,
   type PackView,
 } from '@packhorn/domain/tracking/pack-document';
-import { countActiveRunners, type PackState } from '@packhorn/domain/tracking/pack-state';
+import type { PackState } from '@packhorn/domain/tracking/pack-state';
+import { countActiveRunners } from '@packhorn/domain/tracking/runner-status';
 import type { Firestore } from 'firebase/firestore';
 import { createPackSource, type PackSource } from './pack-source';
 import { createPublisherRequester } from './publisher-requester';

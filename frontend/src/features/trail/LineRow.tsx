@@ -1,5 +1,6 @@
 import { formatDistance } from '@packhorn/domain/text/distance';
-import { decodeSegments, getSegmentsLengthM, type MapLine } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import { getSegmentsLengthM, type MapLine } from '@packhorn/domain/trail/trail-line';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';

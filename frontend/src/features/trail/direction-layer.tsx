@@ -1,7 +1,8 @@
 import { getBearingDeg, interpolatePosition } from '@packhorn/domain/geo/sphere';
 import { measurePath } from '@packhorn/domain/trail/measured-path';
 import { getMetresPerPixel } from '@packhorn/domain/trail/plane-projection';
-import { decodeSegments, type MapLine } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import type { MapLine } from '@packhorn/domain/trail/trail-line';
 import Svg, { Path } from 'react-native-svg';
 import { createMapLayer, type MapLayer } from '@/components/map/map-layer';
 import type { ScenePin, Viewport } from '@/platform/map-scene';

@@ -4,7 +4,7 @@ import type { Track } from '@packhorn/domain/tracking/track';
 import { getWallClock } from '@packhorn/domain/time/zoned-time';
 import { writeGpx } from '@packhorn/domain/trail/gpx-writer';
 import { simplifySegments } from '@packhorn/domain/trail/simplify-segments';
-import { decodeSegments } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { UserError } from '@packhorn/domain/user-error';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';

@@ -1,9 +1,5 @@
-import {
-  chooseLineColor,
-  encodeSegments,
-  type MapLine,
-  type Segments,
-} from '@packhorn/domain/trail/trail-line';
+import { encodeSegments } from '@packhorn/domain/trail/segment-codec';
+import { chooseLineColor, type MapLine, type Segments } from '@packhorn/domain/trail/trail-line';
 import { randomUUID } from 'expo-crypto';
 import { getNow } from '@/platform/clock';
 import { enqueueTrailChange } from '../marks/enqueue-change';

@@ -1,5 +1,6 @@
 import type { ChalkColor } from '@packhorn/domain/symbols/symbol';
-import { decodeSegments, type MapLine, type Segments } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import type { MapLine, Segments } from '@packhorn/domain/trail/trail-line';
 import { createMapLayer, type MapLayer } from '@/components/map/map-layer';
 import type { SceneLine } from '@/platform/map-scene';
 import { CHALK_COLOR_VALUES } from '../symbols/chalk-colors';

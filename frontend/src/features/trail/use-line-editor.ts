@@ -6,7 +6,8 @@ import {
   type LineDraft,
   reduceLineDraft,
 } from '@packhorn/domain/trail/line-draft';
-import { decodeSegments, type Segments, type TrailLine } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
+import type { Segments, TrailLine } from '@packhorn/domain/trail/trail-line';
 import { useCallback, useMemo, useState } from 'react';
 import { playSuccessHaptic } from '@/platform/haptics';
 import type { Viewport } from '@/platform/map-scene';

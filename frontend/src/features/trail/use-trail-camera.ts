@@ -1,7 +1,7 @@
 import { getBounds } from '@packhorn/domain/geo/bounds';
 import type { Position } from '@packhorn/domain/geo/position';
 import type { Run } from '@packhorn/domain/runs/run';
-import { decodeSegments } from '@packhorn/domain/trail/trail-line';
+import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '@/components/map/SceneMap';
 import { useKennel } from '../kennels/use-kennels';

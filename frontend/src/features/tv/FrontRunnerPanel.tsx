@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@packhorn/domain/constants';
 import type { TrackedRunner } from '@packhorn/domain/replay/timeline';
 import { summarizePack } from '@packhorn/domain/share/pack-summary';
-import { findFrontRunner } from '@packhorn/domain/tracking/pack-state';
+import { findFrontRunner } from '@packhorn/domain/tracking/runner-status';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';

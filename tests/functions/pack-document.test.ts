@@ -7,6 +7,7 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { listenToPack } from '@/features/tracking/listen-to-pack';
+import { trackPointLane } from '@/features/tracking/track-point-lane';
 import { acquireLease } from '../../backend/src/tracking/pack-lease';
 import { addTrackers } from '../../dev/seed/trackers';
 import { admin, factory } from '../support/backend';
@@ -128,6 +129,12 @@ describe('after a publisher crashes', () => {
 
 describe('a running publisher', () => {
   beforeEach(startLargePack);
+
+  test('adds a runner who starts later', async () => {
+    const latecomer = await factory.createUser();
+    await trackPointLane.send(await getClient(latecomer), [{ runId: run.id, chunk: buildChunk(latecomer.id) }]);
+    await expect.poll(listPublishedIds).toContain(latecomer.id);
+  });
 
   test('drops a hare who becomes concealed', async () => {
     await admin.db.doc(`runs/${run.id}`).update({ hareIds: ['runner0'], concealedHareIds: ['runner0'] });

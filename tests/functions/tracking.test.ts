@@ -1,9 +1,11 @@
 import { MAX_TRACKERS_PER_RUN } from '@packhorn/domain/constants';
 import { getDestination } from '@packhorn/domain/geo/sphere';
 import { deleteTrackEndpoint } from '@packhorn/domain/tracking/endpoints';
+import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { listenToPack } from '@/features/tracking/listen-to-pack';
 import { trackPointLane } from '@/features/tracking/track-point-lane';
+import { readQuery } from '../../backend/src/platform/documents';
 import { addTrackers } from '../../dev/seed/trackers';
 import { admin, factory } from '../support/backend';
 import { callAs, getClient } from '../support/functions';
@@ -14,11 +16,8 @@ let run, user;
 const getRunReference = () => admin.db.doc(`runs/${run.id}`);
 const readUserDocument = async (collection) =>
   (await getRunReference().collection(collection).doc(user.id).get()).data();
-const listChunks = async (collection) =>
-  (await getRunReference().collection(collection).orderBy('endAt').get()).docs.map((chunk) => ({
-    id: chunk.id,
-    ...chunk.data(),
-  }));
+const listChunks = (collection) =>
+  readQuery(getRunReference().collection(collection).orderBy('endAt'), trackChunkSchema);
 const sendChunks = async (...chunks) =>
   trackPointLane.send(
     await getClient(user),

@@ -1,3 +1,4 @@
+import { serverTimestamp } from 'firebase/firestore';
 import { beforeEach, describe, test } from 'vitest';
 import { assertFails, assertSucceeds, getDatabase, seedDocuments, setUpRulesTests } from '../support/rules';
 import { buildChunk } from '../support/tracks';
@@ -69,7 +70,9 @@ describe.each(['packMembers/stranger', 'trackingRefusals/stranger', 'live/pack']
 });
 
 const writeChunk = (collection, { id, ...fields }, userId = fields.userId) =>
-  getDatabase(userId).doc(`runs/run/${collection}/${id}`).set(fields);
+  getDatabase(userId)
+    .doc(`runs/run/${collection}/${id}`)
+    .set({ uploadedAt: serverTimestamp(), ...fields });
 
 describe.each(['trackPoints', 'privateTrackPoints'])('writing to %s', (collection) => {
   const write = (chunk, userId) => writeChunk(collection, chunk, userId);
@@ -96,6 +99,7 @@ describe.each(['trackPoints', 'privateTrackPoints'])('writing to %s', (collectio
   test.each([
     ['fewer points', { pointCount: 1 }],
     ['rewritten points', { origin: { lat: 1, lng: 1 }, pointCount: 5 }],
+    ['a client-made upload time', { uploadedAt: new Date(0) }],
     ['an extra field', { isHare: true }],
     ['a future time', { sequence: 1, startAt: Date.now() + HOUR_MS }],
     ['a time before tracking opens', { sequence: 1, startAt: START_AT - 3 * HOUR_MS }],

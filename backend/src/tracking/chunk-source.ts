@@ -1,18 +1,30 @@
-import type { ChunkSource } from '@packhorn/domain/tracking/chunk-watcher';
+import type { ChunkChanges, ChunkSource } from '@packhorn/domain/tracking/chunk-watcher';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
-import type { DocumentChange, Firestore } from 'firebase-admin/firestore';
+import { type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 import { parseDocument, readQuery } from '../platform/documents';
 
-const parseChunks = (changes: DocumentChange[]) =>
-  changes.flatMap(({ doc }) => parseDocument(doc, trackChunkSchema) ?? []);
+/** A write commits slightly after its `uploadedAt`. */
+const POLL_OVERLAP_MS = 500;
 
+export interface PolledChunkSource extends ChunkSource {
+  /** Delivers the chunks that changed since the previous call to the callback of `listenToChunks`. */
+  pollChunks(): Promise<void>;
+}
+
+interface ChunkSubscription {
+  nextQuery: Query;
+  onChanges(changes: ChunkChanges): void;
+}
+
+/** The publisher needs changes only once per publication, so it polls. It learns of deletions from the trackers. */
 export function createChunkSource(
   db: Firestore,
   runId: string,
   onError: (error: unknown) => void,
-): ChunkSource {
+): PolledChunkSource {
   const runReference = db.doc(`runs/${runId}`);
+  let subscription: ChunkSubscription | null = null;
   return {
     listenToTrackers: (onTrackers) =>
       runReference
@@ -23,17 +35,27 @@ export function createChunkSource(
           onError,
         ),
 
-    listenToChunks: (minEndAt, onChanges) =>
-      runReference
-        .collection('trackPoints')
-        .where('endAt', '>=', minEndAt)
-        .onSnapshot((snapshot) => {
-          const changes = snapshot.docChanges();
-          onChanges({
-            changedChunks: parseChunks(changes.filter(({ type }) => type !== 'removed')),
-            removedChunks: parseChunks(changes.filter(({ type }) => type === 'removed')),
-          });
-        }, onError),
+    listenToChunks(minEndAt, onChanges) {
+      subscription = {
+        nextQuery: runReference.collection('trackPoints').where('endAt', '>=', minEndAt),
+        onChanges,
+      };
+      return () => {
+        subscription = null;
+      };
+    },
+
+    async pollChunks() {
+      const polled = subscription;
+      if (!polled) return;
+      const { docs, readTime } = await polled.nextQuery.get();
+      const minUploadedAt = Timestamp.fromMillis(readTime.toMillis() - POLL_OVERLAP_MS);
+      polled.nextQuery = runReference.collection('trackPoints').where('uploadedAt', '>=', minUploadedAt);
+      polled.onChanges({
+        changedChunks: docs.flatMap((doc) => parseDocument(doc, trackChunkSchema) ?? []),
+        removedChunks: [],
+      });
+    },
 
     async fetchLastChunk(userId) {
       const query = runReference

@@ -25,22 +25,28 @@ const MIN_ACTIVE_RUNNER_COUNT = 10;
 const HAND_OVER_AFTER_MS = 460 * SECOND_MS;
 const STOP_AFTER_MS = 520 * SECOND_MS;
 
-interface RunWatch {
+interface RunState {
   /** Undefined until loaded, and null when the run is deleted. */
   run?: Run | null;
   view?: PackView;
   error?: unknown;
 }
 
-function watchRun(db: Firestore, runId: string): { state: RunWatch; stop(): void } {
-  const state: RunWatch = {};
+interface RunWatcher {
+  readState(): Promise<RunState>;
+  stop(): void;
+}
+
+function watchRun(db: Firestore, runId: string): RunWatcher {
+  const state: RunState = {};
   const onError = (error: unknown) => (state.error = error);
+  const source = createChunkSource(db, runId, onError);
   const stopFunctions = [
     db
       .doc(`runs/${runId}`)
       .onSnapshot((snapshot) => (state.run = parseDocument(snapshot, runSchema)), onError),
     watchChunks({
-      source: createChunkSource(db, runId, onError),
+      source,
       initialPack: new Map(),
       getNow: Date.now,
       onView(view, isComplete) {
@@ -50,17 +56,23 @@ function watchRun(db: Firestore, runId: string): { state: RunWatch; stop(): void
       onError,
     }),
   ];
-  return { state, stop: () => stopFunctions.forEach((stop) => stop()) };
+  return {
+    async readState() {
+      await source.pollChunks();
+      return state;
+    },
+    stop: () => stopFunctions.forEach((stop) => stop()),
+  };
 }
 
 function needsPackDocument(run: Run, { pack }: PackView, now: number): boolean {
   return isTrackingOpen(run, now) && countActiveRunners(pack, now) >= MIN_ACTIVE_RUNNER_COUNT;
 }
 
-async function publishUntil(stopAt: number, lease: PackLease, state: RunWatch): Promise<void> {
+async function publishUntil(stopAt: number, lease: PackLease, watcher: RunWatcher): Promise<void> {
   while (Date.now() < stopAt) {
     await sleep(PACK_DOCUMENT_INTERVAL_MS - (Date.now() % PACK_DOCUMENT_INTERVAL_MS));
-    const { run, view, error } = state;
+    const { run, view, error } = await watcher.readState();
     if (error) throw error;
     if (run === undefined || view === undefined) continue;
     if (run === null || !needsPackDocument(run, view, Date.now())) return;
@@ -88,11 +100,11 @@ export async function publishLargePack(db: Firestore, runId: string): Promise<vo
   const lease = await acquireLease(snapshot, startTime + HAND_OVER_AFTER_MS);
   if (!lease) return;
 
-  const { state, stop } = watchRun(db, runId);
+  const watcher = watchRun(db, runId);
   try {
-    await publishUntil(startTime + STOP_AFTER_MS, lease, state);
+    await publishUntil(startTime + STOP_AFTER_MS, lease, watcher);
   } finally {
-    stop();
+    watcher.stop();
     await lease.release();
   }
 }

@@ -1,11 +1,12 @@
 import { runSchema } from '@packhorn/domain/runs/run';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-  Transaction,
+import {
+  type CollectionReference,
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { parseDocument, readDocument } from '../platform/documents';
 import { deleteStalePackDocument } from './pack-lease';
@@ -25,7 +26,8 @@ async function moveChunks(
     const stored = parseDocument(targetSnapshots[index], trackChunkSchema);
     const supersedesStored =
       !stored || (stored.activity !== 'finished' && chunk.points.startsWith(stored.points));
-    if (supersedesStored) transaction.set(target.doc(id), fields);
+    if (supersedesStored)
+      transaction.set(target.doc(id), { ...fields, uploadedAt: FieldValue.serverTimestamp() });
     transaction.delete(snapshot.ref);
   });
 }

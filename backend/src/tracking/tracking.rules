@@ -12,7 +12,8 @@ match /runs/{runId}/live/pack {
 }
 
 function isOwnChunk(chunkId, data) {
-  return hasExactFields(data, ['userId', 'startAt', 'endAt', 'points', 'distanceM', 'batteryPercent', 'activity'])
+  return hasExactFields(data, ['userId', 'startAt', 'endAt', 'points', 'distanceM', 'batteryPercent', 'activity', 'uploadedAt'])
+    && data.uploadedAt == request.time
     && isUser(data.userId)
     && isId(chunkId)
     && chunkId.split('_')[0] == data.userId

@@ -18,6 +18,7 @@ export type RunnerTelemetry = z.infer<typeof runnerTelemetrySchema>;
 /**
  * `runs/{run}/trackPoints/{userId}_{launchId}_{sequence}`: up to two minutes of one runner's points.
  * A chunk that the pack must not see has the same id in `privateTrackPoints`.
+ * The stored document also has `uploadedAt`, a server timestamp by which the pack publisher finds changes.
  */
 export const trackChunkSchema = runnerTelemetrySchema.extend({
   id: idSchema,

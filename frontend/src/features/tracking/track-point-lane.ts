@@ -3,7 +3,7 @@ import { runSchema } from '@packhorn/domain/runs/run';
 import { getFinishTime } from '@packhorn/domain/runs/run-status';
 import { truncateChunk } from '@packhorn/domain/tracking/track';
 import { type TrackChunk, trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
-import { doc, type Firestore, getDocFromServer, writeBatch } from 'firebase/firestore';
+import { doc, type Firestore, getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
 import { z } from 'zod';
 import { getErrorCode } from '@/platform/errors';
 import { parseSnapshot } from '@/platform/firebase/query-spec';
@@ -15,7 +15,8 @@ const isDenied = (error: unknown) => getErrorCode(error) === 'permission-denied'
 
 function writeChunks(db: Firestore, collectionPath: string, chunks: TrackChunk[]): Promise<void> {
   const batch = writeBatch(db);
-  for (const { id, ...fields } of chunks) batch.set(doc(db, collectionPath, id), fields);
+  for (const { id, ...fields } of chunks)
+    batch.set(doc(db, collectionPath, id), { ...fields, uploadedAt: serverTimestamp() });
   return batch.commit();
 }
 

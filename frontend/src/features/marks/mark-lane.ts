@@ -9,6 +9,8 @@ import { callEndpoint, type FirebaseClient } from '@/platform/firebase/client';
 import type { OutboxLane } from '@/platform/outbox/outbox-lane';
 
 const PACK_ENTRY_TIMEOUT_MS = 2 * MINUTE_MS;
+/** These would publish a hare's position before the server knows that the trail is hidden. */
+const POSITION_LANE_NAMES = ['points', 'photos'];
 
 const runChangeSchema = z.object({ runId: z.string() });
 const changeSchema = z.discriminatedUnion('kind', [
@@ -92,6 +94,8 @@ export const markLane: OutboxLane<TrailChange> = {
   schema: changeSchema,
   batchSize: Infinity,
   describe: (change) => DESCRIPTIONS[change.kind],
+  listBlockedLanes: (change) =>
+    change.kind === 'setRevealMode' && change.revealMode !== 'now' ? POSITION_LANE_NAMES : [],
   async send(client, changes) {
     const sendAll = (batch: TrailChange[]) => Promise.all(batch.map((change) => sendChange(client, change)));
     await sendAll(changes.filter(({ kind }) => kind === 'setRevealMode'));

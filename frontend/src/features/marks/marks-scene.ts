@@ -15,6 +15,8 @@ const SMALL_BADGE_SIZE = 26;
 const MIN_FULL_SIZE_ZOOM = 15;
 const PIN_GAP_PX = 10;
 const MARK_Z_INDEX = 8;
+/** Above the start pin. */
+const HAZARD_Z_INDEX = 16;
 /** Above the runners' dots, and below a lost hasher's pin. */
 const RAISED_Z_INDEX = 29;
 const CALL_LINE_LENGTH_M = 80;
@@ -49,6 +51,7 @@ function buildPin(
   const [{ anchor, symbol, marks, call }] = cluster;
   const bearingDeg = (call ?? marks.find((mark) => mark.bearingDeg !== null))?.bearingDeg ?? null;
   const coveredCount = cluster.length - 1;
+  const zIndex = anchor.meaning === 'hazard' ? HAZARD_Z_INDEX : MARK_Z_INDEX;
   const descriptions = [
     symbol.label,
     anchor.official && 'official',
@@ -60,7 +63,7 @@ function buildPin(
     position: { lat: anchor.lat, lng: anchor.lng },
     accessibilityLabel: descriptions.filter(Boolean).join(', '),
     size: MARK_PIN_SIZE,
-    zIndex: isRaised ? RAISED_Z_INDEX : MARK_Z_INDEX,
+    zIndex: isRaised ? RAISED_Z_INDEX : zIndex,
     appearance: {
       glyph: symbol.glyph,
       color: symbol.color,

@@ -22,7 +22,7 @@ export interface LaneSenderOptions {
   files: FileStore;
   client: FirebaseClient;
   userId: string;
-  /** Whether `userId` is signed in and a network is connected. */
+  /** Whether `userId` is signed in, a network is connected and no other lane blocks this one. */
   canSend(): boolean;
   onChange(): void;
   onError(error: unknown): void;

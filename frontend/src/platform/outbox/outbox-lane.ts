@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { FirebaseClient } from '../firebase/client';
 
-/** One kind of outgoing record. Lanes send independently, so a slow lane never delays another. */
+/** One kind of outgoing record. Lanes send independently, except as `listBlockedLanes` says. */
 export interface OutboxLane<T> {
   /** Part of the queue's file name. */
   name: string;
@@ -12,6 +12,8 @@ export interface OutboxLane<T> {
   describe(payload: T): string;
   /** Resolves on acknowledgement. Must be idempotent: a lost acknowledgement repeats the call. */
   send(client: FirebaseClient, payloads: T[]): Promise<void>;
+  /** The names of other lanes that must not send while `payload` is pending. */
+  listBlockedLanes?(payload: T): string[];
   /** Releases what a payload holds, when the user discards a refused record. */
   discard?(payload: T): void;
 }

@@ -18,6 +18,20 @@ export function registerLanes(lanes: OutboxLane<unknown>[]): void {
   registeredLanes.push(...lanes);
 }
 
+function isLaneBlocked(laneName: string, userId: string): boolean {
+  return registeredLanes.some((lane) => {
+    if (!lane.listBlockedLanes) return false;
+    const { pending } = getLaneSender(lane, userId).getSnapshot();
+    return pending.flatMap(lane.listBlockedLanes).includes(laneName);
+  });
+}
+
+function handleLaneChange(lane: OutboxLane<unknown>): void {
+  useOutboxRevision.setState((revision) => revision + 1, true);
+  // The change may have unblocked other lanes.
+  if (lane.listBlockedLanes) void flushOutbox();
+}
+
 export function getLaneSender<T>(lane: OutboxLane<T>, userId: string): LaneSender<T> {
   const key = `${userId}/${lane.name}`;
   if (!sendersByKey.has(key)) {
@@ -25,8 +39,9 @@ export function getLaneSender<T>(lane: OutboxLane<T>, userId: string): LaneSende
       files,
       client: getServices().firebase,
       userId,
-      canSend: () => isOnline() && useSession.getState().userId === userId,
-      onChange: () => useOutboxRevision.setState((revision) => revision + 1, true),
+      canSend: () =>
+        isOnline() && useSession.getState().userId === userId && !isLaneBlocked(lane.name, userId),
+      onChange: () => handleLaneChange(lane),
       onError: reportError,
     });
     sendersByKey.set(key, sender);

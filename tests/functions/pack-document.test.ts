@@ -132,7 +132,9 @@ describe('a running publisher', () => {
 
   test('adds a runner who starts later', async () => {
     const latecomer = await factory.createUser();
-    await trackPointLane.send(await getClient(latecomer), [{ runId: run.id, chunk: buildChunk(latecomer.id) }]);
+    await trackPointLane.send(await getClient(latecomer), [
+      { runId: run.id, chunk: buildChunk(latecomer.id) },
+    ]);
     await expect.poll(listPublishedIds).toContain(latecomer.id);
   });
 

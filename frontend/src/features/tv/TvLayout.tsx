@@ -30,6 +30,8 @@ interface Props {
 
 export function TvLayout({ run, frame, isConnected, isCompact, followUrl, distanceUnit, onClose }: Props) {
   const camera = useOverviewCamera(frame);
+  // On a small map, thumbnails would cover the tracks.
+  const mapFrame = isCompact ? { ...frame, photos: [] } : frame;
   return (
     <View style={styles.page}>
       <View style={styles.main}>
@@ -49,7 +51,7 @@ export function TvLayout({ run, frame, isConnected, isCompact, followUrl, distan
             <StatusBadge label="Connecting…" color="caution" />
           )}
         </View>
-        <RunMap frame={frame} camera={camera} isInteractive={false} style={styles.map} />
+        <RunMap frame={mapFrame} camera={camera} isInteractive={false} style={styles.map} />
         <View style={styles.figures}>
           {listRunFigures(frame, distanceUnit).map(({ testID, value, label }) => (
             <View key={testID} testID={testID} style={styles.figure}>

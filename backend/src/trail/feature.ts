@@ -1,4 +1,3 @@
-import { getRunStatus } from '@packhorn/domain/runs/run-status';
 import {
   getTrailAccess,
   getTrailStatePath,
@@ -12,7 +11,8 @@ import { createHandler } from '../platform/api';
 import { requireHare, requirePackAccess } from '../platform/authorization';
 import { requireRun } from '../platform/documents';
 import type { BackendFeature } from '../platform/feature';
-import { readTrailState } from './trail-state';
+import { releaseConcealedHares } from './release-hares';
+import { listHaresToConceal, readTrailState } from './trail-state';
 import { uncoverTrail } from './uncover-trail';
 
 const setRevealMode = createHandler(setRevealModeEndpoint, ({ runId, revealMode }, context) => {
@@ -20,7 +20,8 @@ const setRevealMode = createHandler(setRevealModeEndpoint, ({ runId, revealMode 
   return db.runTransaction(async (transaction) => {
     const run = await requireRun(db, runId, transaction);
     await requireHare(context, run);
-    const concealedHareIds = getTrailAccess(run, revealMode, now) === 'all' ? [] : run.hareIds;
+    const isHidden = getTrailAccess(run, revealMode, now) !== 'all';
+    const concealedHareIds = isHidden ? await listHaresToConceal(db, run, run.hareIds, transaction) : [];
     transaction.set(db.doc(getTrailStatePath(runId)), { revealMode }, { merge: true });
     transaction.update(db.doc(`runs/${runId}`), { concealedHareIds });
     return null;
@@ -36,13 +37,11 @@ const uncoverReachedTrail = createHandler(uncoverTrailEndpoint, async ({ runId, 
   return uncoverTrail(db, { run, userId: caller.userId, since, now });
 });
 
-const releaseConcealedHares = createHandler(releaseConcealedHaresEndpoint, async ({ runId }, context) => {
+const releaseHares = createHandler(releaseConcealedHaresEndpoint, async ({ runId }, context) => {
   const { db, now } = context;
   const run = await requireRun(db, runId);
   await requirePackAccess(context, run);
-  if (getRunStatus(run, now) === 'finished' && run.concealedHareIds.length > 0) {
-    await db.doc(`runs/${runId}`).update({ concealedHareIds: [] });
-  }
+  await releaseConcealedHares(db, run, now);
   return null;
 });
 
@@ -63,5 +62,5 @@ const deleteTrailLine = createHandler(deleteTrailLineEndpoint, ({ runId, lineId 
 });
 
 export const trailFeature: BackendFeature = {
-  handlers: [setRevealMode, uncoverReachedTrail, releaseConcealedHares, deleteTrailLine],
+  handlers: [setRevealMode, uncoverReachedTrail, releaseHares, deleteTrailLine],
 };

@@ -40,7 +40,7 @@ interface RunWatcher {
 function watchRun(db: Firestore, runId: string): RunWatcher {
   const state: RunState = {};
   const onError = (error: unknown) => (state.error = error);
-  const source = createChunkSource(db, runId, onError);
+  const source = createChunkSource(db, runId);
   const stopFunctions = [
     db
       .doc(`runs/${runId}`)
@@ -58,7 +58,7 @@ function watchRun(db: Firestore, runId: string): RunWatcher {
   ];
   return {
     async readState() {
-      await source.pollChunks();
+      await source.pollChanges();
       return state;
     },
     stop: () => stopFunctions.forEach((stop) => stop()),

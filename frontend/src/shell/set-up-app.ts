@@ -28,6 +28,20 @@ async function refreshDeviceState(): Promise<void> {
     await syncBackgroundLocation();
 }
 
+function watchAppState(): void {
+  let wasInBackground = AppState.currentState === 'background';
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background') wasInBackground = true;
+    if (state !== 'active') return;
+    // A system prompt on iOS also ends in `active`, and reconnecting then would fail reads in flight.
+    Promise.all([refreshDeviceState(), wasInBackground && reconnectFirestore()]).then(
+      syncWithServer,
+      reportError,
+    );
+    wasInBackground = false;
+  });
+}
+
 /** Runs at module load, because the system can start the app for a background task without rendering it. */
 export function setUpApp(services: AppServices): void {
   setServices(services);
@@ -42,9 +56,6 @@ export function setUpApp(services: AppServices): void {
   useIsOnline.subscribe(syncWithServer);
   watchSession(services.firebase.auth);
   services.network.subscribe((isConnected) => void setConnected(isConnected));
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active')
-      Promise.all([refreshDeviceState(), reconnectFirestore()]).then(syncWithServer, reportError);
-  });
+  watchAppState();
   refreshDeviceState().catch(reportError);
 }

@@ -7,6 +7,7 @@ function startSource(cachedData) {
   const source = createLiveSource({
     listen,
     cacheEntry: { read: () => cachedData, write() {}, remove() {} },
+    onActive() {},
     onIdle() {},
   });
   const unsubscribe = source.subscribe(() => {});

@@ -20,11 +20,17 @@ export interface LiveSource<T> {
 interface LiveSourceOptions<T> {
   listen(observer: SnapshotObserver<T>): () => void;
   cacheEntry: CacheEntry<T> | null;
-  onIdle(): void;
+  onActive?(): void;
+  onIdle?(): void;
 }
 
 /** Shares one Firestore listener between subscribers, keeps the last data when it drops, and re-subscribes. */
-export function createLiveSource<T>({ listen, cacheEntry, onIdle }: LiveSourceOptions<T>): LiveSource<T> {
+export function createLiveSource<T>({
+  listen,
+  cacheEntry,
+  onActive,
+  onIdle,
+}: LiveSourceOptions<T>): LiveSource<T> {
   const subscribers = new Set<() => void>();
   let stopListener = () => {};
   let resubscribeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -81,13 +87,36 @@ export function createLiveSource<T>({ listen, cacheEntry, onIdle }: LiveSourceOp
     getState: () => state,
     subscribe(onChange) {
       subscribers.add(onChange);
-      if (subscribers.size === 1) start();
+      if (subscribers.size === 1) {
+        onActive?.();
+        start();
+      }
       return () => {
         subscribers.delete(onChange);
         if (subscribers.size > 0) return;
         stop();
-        onIdle();
+        onIdle?.();
       };
     },
   };
+}
+
+const sourcesByKey = new Map<string, LiveSource<unknown>>();
+
+/** Returns the same source for the same `key` for as long as it has subscribers. */
+export function getSharedSource<T>(key: string, createOptions: () => LiveSourceOptions<T>): LiveSource<T> {
+  if (!sourcesByKey.has(key)) {
+    const source = createLiveSource({
+      ...createOptions(),
+      // One React commit can unmount the last subscriber and mount a new one.
+      onActive() {
+        if (!sourcesByKey.has(key)) sourcesByKey.set(key, source);
+      },
+      onIdle() {
+        if (sourcesByKey.get(key) === source) sourcesByKey.delete(key);
+      },
+    });
+    sourcesByKey.set(key, source);
+  }
+  return sourcesByKey.get(key) as LiveSource<T>;
 }

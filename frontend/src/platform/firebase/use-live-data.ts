@@ -6,7 +6,7 @@ import { getServices } from '../services';
 import { useSession } from '../session';
 import { createCacheEntry } from '../storage/cache';
 import { listenToDocument, listenToQueries } from './listeners';
-import { createLiveSource, type LiveSource, type SnapshotObserver } from './live-source';
+import { getSharedSource, type LiveSource, type SnapshotObserver } from './live-source';
 import type { DocumentSpec, QuerySpec } from './query-spec';
 import { LOADING_REMOTE, type Remote } from './remote';
 
@@ -25,7 +25,6 @@ interface SourceDefinition<T> extends LiveDataOptions {
 }
 
 const DISABLED_SOURCE: LiveSource<never> = { getState: () => LOADING_REMOTE, subscribe: () => () => {} };
-const sourcesByKey = new Map<string, LiveSource<unknown>>();
 
 function getSource<T>(
   userId: string | null,
@@ -34,11 +33,10 @@ function getSource<T>(
   const key = JSON.stringify([userId, cacheKey, spec], (name, value: unknown) =>
     name === 'schema' ? undefined : value,
   );
-  if (!sourcesByKey.has(key)) {
-    const cacheEntry = cacheKey ? createCacheEntry(userId, cacheKey, schema) : null;
-    sourcesByKey.set(key, createLiveSource({ listen, cacheEntry, onIdle: () => sourcesByKey.delete(key) }));
-  }
-  return sourcesByKey.get(key) as LiveSource<T>;
+  return getSharedSource(key, () => ({
+    listen,
+    cacheEntry: cacheKey ? createCacheEntry(userId, cacheKey, schema) : null,
+  }));
 }
 
 function useSource<T>(definition: SourceDefinition<T> | null): Remote<T> {

@@ -12,16 +12,18 @@ export function requireOnline(): void {
 }
 
 /** On a phone Firestore gets no "online" event and backs off for up to 60 s; cycling its network resets that. */
-export async function reconnectFirestore(): Promise<void> {
+export async function reconnectFirestore(isConnected = isOnline()): Promise<void> {
   const { db } = getServices().firebase;
-  await disableNetwork(db);
-  if (isOnline()) await enableNetwork(db);
+  // Both calls enter the SDK's queue in one tick, so that no read runs between them and fails.
+  await Promise.all([disableNetwork(db), isConnected && enableNetwork(db)]);
 }
 
 export async function setConnected(isConnected: boolean): Promise<void> {
   if (isConnected === isOnline()) return;
+  // Started first, so that the reads which the new state triggers queue behind it.
+  const reconnection = reconnectFirestore(isConnected);
   useIsOnline.setState(isConnected, true);
-  await reconnectFirestore();
+  await reconnection;
 }
 
 /** Polls the network state, because change events are not delivered while the app is suspended. */

@@ -48,6 +48,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.object.name=/\\dArray$/][callee.property.name="from"] > NewExpression',
+          message: 'On Hermes, TypedArray.from returns an empty array for an iterable. Spread it first.',
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -6,6 +6,15 @@ export interface WallClock {
   time: string;
 }
 
+/** An older phone's zone database lacks these names, so each is read as an older one with the same clock. */
+const OLDER_ZONE_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 // Constructing an Intl.DateTimeFormat is far slower than using one.
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -13,7 +22,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      timeZone: OLDER_ZONE_NAMES[timeZone] ?? timeZone,
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',

@@ -1,31 +1,35 @@
 import { type Auth, onIdTokenChanged } from 'firebase/auth';
 import { createContext, use } from 'react';
+import { z } from 'zod';
 import { create } from 'zustand';
+import { createStoredValue } from './storage/stored-value';
 
-interface Session {
-  /** False until the stored sign-in has been read. */
+const accountSchema = z.object({
+  userId: z.string().nullable(),
+  email: z.string().nullable(),
+  isEmailVerified: z.boolean(),
+});
+const SIGNED_OUT = { userId: null, email: null, isEmailVerified: false };
+
+interface Session extends z.infer<typeof accountSchema> {
+  /** False until Firebase has confirmed the stored sign-in. */
   isRestored: boolean;
-  userId: string | null;
-  email: string | null;
-  isEmailVerified: boolean;
 }
 
-export const useSession = create<Session>(() => ({
-  isRestored: false,
-  userId: null,
-  email: null,
-  isEmailVerified: false,
-}));
+export const useSession = create<Session>(() => ({ ...SIGNED_OUT, isRestored: false }));
 
 export function watchSession(auth: Auth): void {
-  onIdTokenChanged(auth, (user) =>
-    useSession.setState({
-      isRestored: true,
-      userId: user?.uid ?? null,
-      email: user?.email ?? null,
-      isEmailVerified: user?.emailVerified ?? false,
-    }),
-  );
+  // Firebase reports the stored user only after a request, which takes up to a minute on a weak signal.
+  const lastAccount = createStoredValue('session', accountSchema, SIGNED_OUT);
+  useSession.setState(lastAccount.get());
+
+  onIdTokenChanged(auth, (user) => {
+    const account = user
+      ? { userId: user.uid, email: user.email, isEmailVerified: user.emailVerified }
+      : SIGNED_OUT;
+    lastAccount.set(account);
+    useSession.setState({ ...account, isRestored: true });
+  });
 }
 
 export const UserIdContext = createContext<string | null>(null);

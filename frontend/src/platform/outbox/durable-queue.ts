@@ -16,13 +16,7 @@ export interface QueueEntry<T> {
   payload: T;
 }
 
-/** Escapes non-ASCII characters, because a write torn inside one would make the whole file invalid UTF-8. */
-function serializeRecord(record: QueueRecord): string {
-  return JSON.stringify({ version: FORMAT_VERSION, ...record }).replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
+const serializeRecord = (record: QueueRecord) => JSON.stringify({ version: FORMAT_VERSION, ...record });
 
 /** A keyed FIFO queue in an append-only file of JSON lines. The file is never rewritten, only deleted once empty. */
 export class DurableQueue<T> {

@@ -58,7 +58,8 @@ export class LaneSender<T> {
 
   /** Stores the payload before returning. It supersedes an unsent payload with the same key. */
   enqueue(key: string, payload: T): void {
-    this.pending.put(key, payload);
+    // An invalid payload would make the whole queue unreadable at the next start.
+    this.pending.put(key, this.lane.schema.parse(payload));
     this.notifyChange();
     void this.flush();
   }

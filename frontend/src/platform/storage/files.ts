@@ -13,7 +13,8 @@ function writeFile(name: string, text: string, append: boolean): void {
 export const files: FileStore = {
   read(name) {
     const file = getFile(name);
-    return file.exists ? file.textSync() : null;
+    // On iOS `textSync` throws when a write was torn inside a multi-byte character.
+    return file.exists ? new TextDecoder().decode(file.bytesSync()) : null;
   },
   write: (name, text) => writeFile(name, text, false),
   append: (name, text) => writeFile(name, text, true),

@@ -1,6 +1,8 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import productionConfig from '../frontend/app.config';
+import { createAppConfig } from '../frontend/app.config';
+
+const productionConfig = createAppConfig('../frontend/assets');
 
 const config: ExpoConfig = {
   ...productionConfig,

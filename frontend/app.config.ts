@@ -5,31 +5,34 @@ const APPLICATION_ID = 'app.packhorn';
 const LOCATION_PURPOSE =
   'Packhorn shows you on the map and, while you track a run, shares your position with its pack.';
 
-const config: ExpoConfig = {
+/** `assetDirectory` is relative to the Expo project that uses the config. */
+export const createAppConfig = (assetDirectory: string): ExpoConfig => ({
   name: 'Packhorn',
   slug: 'packhorn',
   scheme: 'packhorn',
   version: '1.0.0',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
-  icon: `${__dirname}/assets/icon.png`,
+  icon: `${assetDirectory}/icon.png`,
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, requireFullScreen: true },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
-      foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
+      foregroundImage: `${assetDirectory}/adaptive-icon.png`,
       backgroundColor: BACKGROUND_COLOR,
     },
     // Without it, the job that delivers the first background fix crashes the app.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.ACCESS_MEDIA_LOCATION'],
+    // expo-sensors declares it for its pedometer.
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
     // The outbox holds positions, which must not reach a cloud backup.
     allowBackup: false,
   },
-  web: { output: 'single', favicon: '../frontend/assets/favicon.png', themeColor: BACKGROUND_COLOR },
+  web: { output: 'single', favicon: `${assetDirectory}/favicon.png`, themeColor: BACKGROUND_COLOR },
   experiments: { typedRoutes: true },
   plugins: [
-    'expo-router',
-    'expo-secure-store',
+    ['expo-router', { sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
     'expo-notifications',
     'expo-web-browser',
@@ -37,7 +40,7 @@ const config: ExpoConfig = {
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-splash-screen',
-      { image: `${__dirname}/assets/logo.png`, imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+      { image: `${assetDirectory}/logo.png`, imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
     [
       'expo-location',
@@ -65,6 +68,6 @@ const config: ExpoConfig = {
       },
     ],
   ],
-};
+});
 
-export default config;
+export default createAppConfig('./assets');

@@ -11,7 +11,11 @@ const smtpUrl = defineSecret('SMTP_URL');
 setGlobalOptions({ secrets: [smtpUrl] });
 
 module.exports = createBackend(() => ({
-  settings: { publicUrl: publicUrl.value(), mailFrom: mailFrom.value(), smtpUrl: smtpUrl.value() },
+  settings: {
+    publicUrl: new URL(publicUrl.value()).origin,
+    mailFrom: mailFrom.value(),
+    smtpUrl: smtpUrl.value(),
+  },
   notifier: null,
   payments: null,
   drafter: createConfiguredDrafter(),

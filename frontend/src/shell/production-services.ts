@@ -31,19 +31,20 @@ export function createProductionServices(): AppServices {
     EXPO_PUBLIC_URL: process.env.EXPO_PUBLIC_URL,
     EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
   });
+  const publicUrl = new URL(settings.EXPO_PUBLIC_URL).origin;
   const firebase = createFirebaseClient(
     { apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY, projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
     authPersistence,
   );
   return {
     settings: {
-      publicUrl: settings.EXPO_PUBLIC_URL,
+      publicUrl,
       contactEmail: settings.EXPO_PUBLIC_CONTACT_EMAIL,
       identityProviders: listIdentityProviders(),
       sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     },
     firebase,
-    mediaStore: createHttpMediaStore(settings.EXPO_PUBLIC_URL, firebase.auth),
+    mediaStore: createHttpMediaStore(publicUrl, firebase.auth),
     MapRenderer: createGoogleMapRenderer(),
     location: deviceLocation,
     network: deviceNetwork,

@@ -14,7 +14,7 @@ const WAIT_OPTIONS = { timeout: 60_000, interval: 500 };
 
 const PERSONAL_COLLECTION_IDS = `
   attendance charges chats historyExports kennelClaims kennelSettings kennels listingQuotas live
-  lostAlertDeliveries lostAlerts marks media memberships messages packMembers photos priorRuns
+  lostAlertDeliveries lostAlerts mailingQuotas marks media memberships messages packMembers photos priorRuns
   privateTrackPoints reports rsvps runNotices runs songState trackPoints trackingRefusals trailLines
   uncoveredLines userSettings users writeUpDrafts writeUpMailings writeUps
 `.match(/\w+/g);
@@ -136,6 +136,16 @@ test('of two admins who delete their accounts at once, one is refused', async ()
   ];
   const results = await Promise.allSettled(admins.map((user) => deleteAccount(user)));
   expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test.each([
+  ['kennelSettings', 'unsubscribedAddresses'],
+  ['writeUpMailings', 'failedAddresses'],
+])('a verified address is removed from %s.%s', async (collection, fieldName) => {
+  const user = await factory.createUser();
+  const reference = await admin.db.collection(collection).add({ [fieldName]: [user.email] });
+  await deleteAccount(user);
+  expect((await reference.get()).get(fieldName)).toEqual([]);
 });
 
 test("an unverified address, which may be someone else's, stays on mailing lists", async () => {

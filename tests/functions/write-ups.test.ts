@@ -1,6 +1,8 @@
 import { writeUpsFeature } from '@packhorn/backend/write-ups/feature';
-import { ADDRESSES_PER_REQUEST } from '@packhorn/backend/write-ups/send-write-up';
+import { acquireMailingLease, ADDRESSES_PER_REQUEST } from '@packhorn/backend/write-ups/mailing-lease';
+import { HOUR_MS } from '@packhorn/domain/constants';
 import { saveKennelSettingsEndpoint } from '@packhorn/domain/write-ups/kennel-settings';
+import { MAX_ADDRESSES_PER_DAY } from '@packhorn/domain/write-ups/mailing-quota';
 import {
   draftWriteUpEndpoint,
   saveWriteUpEndpoint,
@@ -84,6 +86,9 @@ describe('sending', () => {
   const readUnsubscribed = async () =>
     (await readFields(`kennelSettings/${run.kennelId}`)).unsubscribedAddresses ?? [];
 
+  const saveQuota = (addressCount, resetsAt = Date.now() + 3 * HOUR_MS) =>
+    factory.saveDocument('mailingQuotas', { id: officer.id, userId: officer.id, addressCount, resetsAt });
+
   async function sendAndReadMessage() {
     await sendWriteUp();
     await expect.poll(countMail).toEqual([1, 1]);
@@ -126,7 +131,7 @@ describe('sending', () => {
     await expect(sendWriteUp(unverifiedAdmin)).rejects.toThrow('Verify your email');
   });
 
-  test('an SMTP failure leaves every address for a retry', async () => {
+  async function sendThroughFailingServer() {
     const smtpServer = createServer((socket) => socket.end('421 Try again later\r\n'));
     await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => void smtpServer.close());
@@ -138,7 +143,41 @@ describe('sending', () => {
       runId: run.id,
     });
     await expect(attempt).rejects.toThrow("Couldn't mail 2 addresses");
+  }
 
+  test('an SMTP failure leaves every address for a retry', async () => {
+    await sendThroughFailingServer();
+    expect(await sendWriteUp()).toEqual({ sentCount: 2, remainingCount: 0 });
+  });
+
+  test('an SMTP failure does not use the daily quota', async () => {
+    await sendThroughFailingServer();
+    expect((await readFields(`mailingQuotas/${officer.id}`)).addressCount).toBe(0);
+  });
+
+  test('a crashed request leaves its addresses for a retry after the lease expires', async () => {
+    await acquireMailingLease({ ...admin, caller: { userId: officer.id }, now: Date.now() - HOUR_MS }, run);
+    expect(await sendWriteUp()).toEqual({ sentCount: 2, remainingCount: 0 });
+  });
+
+  test('a request stops at the daily quota', async () => {
+    await saveQuota(MAX_ADDRESSES_PER_DAY - 1);
+    expect(await sendWriteUp()).toEqual({ sentCount: 1, remainingCount: 1 });
+  });
+
+  test("the daily quota also covers the sender's other kennels", async () => {
+    await saveQuota(MAX_ADDRESSES_PER_DAY - addresses.length);
+    await sendWriteUp();
+    ({ run } = await createManagedRun());
+    await factory.createMembership(run.kennelId, officer.id, ['admin']);
+    await createMailingList(run.kennelId, 1);
+    await saveWriteUp('On on');
+
+    await expect(sendWriteUp()).rejects.toThrow('1,000 addresses a day. Send the rest in 3 hours.');
+  });
+
+  test('the daily quota resets', async () => {
+    await saveQuota(MAX_ADDRESSES_PER_DAY, Date.now() - 1);
     expect(await sendWriteUp()).toEqual({ sentCount: 2, remainingCount: 0 });
   });
 

@@ -15,6 +15,7 @@ const READERS_BY_PATH = {
   'writeUpMailings/run': ['admin'],
   'kennelSettings/kennel': ['admin'],
   'mailingSecrets/kennel': [],
+  'mailingQuotas/admin': [],
 };
 const fields = { kennelId: 'kennel', runId: 'run', userId: 'follower' };
 

@@ -42,6 +42,7 @@ async function eraseOwnedDocuments(db: Firestore, userId: string): Promise<void>
     db.collection('runNotices').where('userId', '==', userId),
     db.collection('kennelClaims').where('userId', '==', userId),
     db.collection('listingQuotas').where('userId', '==', userId),
+    db.collection('mailingQuotas').where('userId', '==', userId),
     db.collection('reports').where('userId', '==', userId),
   ];
   for (const query of queries) await deleteQueryResults(query);

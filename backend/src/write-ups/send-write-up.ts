@@ -1,67 +1,50 @@
 import { splitIntoBatches } from '@packhorn/domain/collections';
 import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { formatAddressCount } from '@packhorn/domain/write-ups/mailing-list';
-import {
-  EMPTY_MAILING,
-  listUnmailedAddresses,
-  writeUpMailingSchema,
-  writeUpSchema,
-} from '@packhorn/domain/write-ups/write-up';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { writeUpSchema } from '@packhorn/domain/write-ups/write-up';
+import { type DocumentReference, FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import type { RequestContext } from '../platform/api';
 import { readDocument, requireKennel } from '../platform/documents';
 import { sendMail } from '../platform/mail';
-import { readKennelSettings } from './kennel-settings';
+import { acquireMailingLease, releaseMailingLease } from './mailing-lease';
 import { getOrCreateMailingSecret, getUnsubscribeToken } from './unsubscribe-token';
 
-/** Keeps one request well inside the callable's 60 s timeout. */
-export const ADDRESSES_PER_REQUEST = 25;
 const MAX_SMTP_CONNECTIONS = 5;
 
-/** Claims the next addresses before they are mailed, so that parallel requests never mail one twice. */
-async function claimAddresses(
-  db: Firestore,
-  run: Run,
-): Promise<{ addresses: string[]; unmailedCount: number }> {
-  const settings = await readKennelSettings(db, run.kennelId);
-  const reference = db.doc(`writeUpMailings/${run.id}`);
-  return db.runTransaction(async (transaction) => {
-    const mailing = (await readDocument(reference, writeUpMailingSchema, transaction)) ?? EMPTY_MAILING;
-    const unmailed = listUnmailedAddresses(settings, mailing);
-    if (unmailed.length === 0) {
-      throw mailing.claimedAddresses.length > 0
-        ? new HttpsError('already-exists', 'This write-up has already been sent.')
-        : new HttpsError('failed-precondition', "There's nobody on the kennel's mailing list.");
-    }
-    const addresses = unmailed.slice(0, ADDRESSES_PER_REQUEST);
-    transaction.set(reference, { claimedAddresses: FieldValue.arrayUnion(...addresses) }, { merge: true });
-    return { addresses, unmailedCount: unmailed.length };
-  });
-}
-
-/** Returns the addresses for which `sendTo` rejected. */
+/**
+ * Returns the number of addresses that the SMTP server accepted. Each group's results are stored before the next
+ * starts, so a retry after a crash skips nobody and repeats at most `MAX_SMTP_CONNECTIONS` messages.
+ */
 async function sendToEach(
+  mailingReference: DocumentReference,
   addresses: string[],
   sendTo: (address: string) => Promise<void>,
-): Promise<string[]> {
-  const failedAddresses: string[] = [];
-  for (const batch of splitIntoBatches(addresses, MAX_SMTP_CONNECTIONS)) {
+): Promise<number> {
+  let sentCount = 0;
+  for (const group of splitIntoBatches(addresses, MAX_SMTP_CONNECTIONS)) {
+    const results = mailingReference.firestore.batch();
     await Promise.all(
-      batch.map((address) =>
-        sendTo(address).catch((error: unknown) => {
+      group.map(async (address) => {
+        try {
+          await sendTo(address);
+          sentCount += 1;
+          results.update(mailingReference, { claimedAddresses: FieldValue.arrayUnion(address) });
+        } catch (error) {
           logger.warn('The SMTP server did not accept a write-up.', error);
-          failedAddresses.push(address);
-        }),
-      ),
+          results.update(mailingReference, { failedAddresses: FieldValue.arrayUnion(address) });
+        }
+      }),
     );
+    await results.commit();
   }
-  return failedAddresses;
+  return sentCount;
 }
 
 /** Mails the next batch of subscribers one message each, so that no recipient sees another's address. */
-export async function sendWriteUp({ db, settings, caller, now }: RequestContext, run: Run) {
+export async function sendWriteUp(context: RequestContext, run: Run) {
+  const { db, settings, caller, now } = context;
   const { email: replyTo, isEmailVerified } = caller;
   if (!replyTo || !isEmailVerified) {
     throw new HttpsError('failed-precondition', 'Verify your email address before you send a write-up.');
@@ -72,8 +55,8 @@ export async function sendWriteUp({ db, settings, caller, now }: RequestContext,
 
   const kennel = await requireKennel(db, run.kennelId);
   const secret = await getOrCreateMailingSecret(db, kennel.id);
-  const { addresses, unmailedCount } = await claimAddresses(db, run);
-  const failedAddresses = await sendToEach(addresses, (address) => {
+  const { addresses, unmailedCount } = await acquireMailingLease(context, run);
+  const sentCount = await sendToEach(db.doc(`writeUpMailings/${run.id}`), addresses, (address) => {
     const unsubscribeUrl = `${settings.publicUrl}/unsubscribe/${kennel.id}/${getUnsubscribeToken(secret, address)}`;
     return sendMail(settings, {
       to: address,
@@ -84,14 +67,8 @@ export async function sendWriteUp({ db, settings, caller, now }: RequestContext,
       headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
     });
   });
+  await releaseMailingLease(context, run, addresses.length - sentCount);
 
-  if (failedAddresses.length > 0) {
-    await db.doc(`writeUpMailings/${run.id}`).update({
-      claimedAddresses: FieldValue.arrayRemove(...failedAddresses),
-      failedAddresses: FieldValue.arrayUnion(...failedAddresses),
-    });
-  }
-  const sentCount = addresses.length - failedAddresses.length;
   if (sentCount === 0) {
     const remaining = formatAddressCount(unmailedCount);
     throw new HttpsError('aborted', `Couldn't mail ${remaining}. Try again later; nobody will get it twice.`);

@@ -26,10 +26,13 @@ export const writeUpDraftSchema = z.object({
 export type WriteUpDraft = z.infer<typeof writeUpDraftSchema>;
 export const EMPTY_DRAFT = writeUpDraftSchema.parse({});
 
-/** `writeUpMailings/{runId}`. An address is claimed before it is mailed, and released if that fails. */
+/** `writeUpMailings/{runId}`: who has been mailed the run's write-up. */
 export const writeUpMailingSchema = z.object({
+  /** The addresses whose message the SMTP server accepted. */
   claimedAddresses: z.array(z.string()).default([]),
   failedAddresses: z.array(z.string()).default([]),
+  /** Until this time, one request is sending and others are refused. */
+  leaseExpiresAt: z.number().default(0),
 });
 export type WriteUpMailing = z.infer<typeof writeUpMailingSchema>;
 export const EMPTY_MAILING = writeUpMailingSchema.parse({});

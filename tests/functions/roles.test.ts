@@ -1,5 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@packhorn/domain/constants';
 import { setBarredEndpoint, setRoleEndpoint } from '@packhorn/domain/roles/role-changes';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { factory } from '../support/backend';
 import { callAs, getClient } from '../support/functions';
 import { createManagedRun, readFields } from '../support/officers';
@@ -65,4 +66,39 @@ test('a user who never followed the kennel can be barred', async () => {
 test('a barred user cannot be granted a role', async () => {
   await setBarred(member, true);
   await expect(setRole(member, 'hare', true)).rejects.toThrow('Lift the bar');
+});
+
+describe('barring', () => {
+  const createHaredRun = (overrides) =>
+    factory.createRun({ kennelId: kennel.id, hareIds: [member.id], ...overrides });
+
+  test('deletes an RSVP to an upcoming run', async () => {
+    const rsvp = await factory.createRsvp((await factory.createRun({ kennelId: kennel.id })).id, member.id);
+    await setBarred(member, true);
+    expect(await readFields(`rsvps/${rsvp.id}`)).toBeUndefined();
+  });
+
+  test("keeps an RSVP to another kennel's run", async () => {
+    const rsvp = await factory.createRsvp((await createManagedRun()).run.id, member.id);
+    await setBarred(member, true);
+    expect((await readFields(`rsvps/${rsvp.id}`)).state).toBe('going');
+  });
+
+  test('removes a hare from an upcoming run', async () => {
+    const run = await createHaredRun({ hareIds: [officer.id, member.id] });
+    await setBarred(member, true);
+    expect((await readFields(`runs/${run.id}`)).hareIds).toEqual([officer.id]);
+  });
+
+  test('keeps the hare of a past run', async () => {
+    const run = await createHaredRun({ startAt: Date.now() - DAY_MS });
+    await setBarred(member, true);
+    expect((await readFields(`runs/${run.id}`)).hareIds).toEqual([member.id]);
+  });
+
+  test('keeps the hare of a hidden trail concealed', async () => {
+    const run = await createHaredRun({ startAt: Date.now() - HOUR_MS, concealedHareIds: [member.id] });
+    await setBarred(member, true);
+    expect(await readFields(`runs/${run.id}`)).toMatchObject({ hareIds: [], concealedHareIds: [member.id] });
+  });
 });

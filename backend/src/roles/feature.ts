@@ -16,6 +16,7 @@ import { createHandler, type RequestContext } from '../platform/api';
 import { requireRole } from '../platform/authorization';
 import { readMembership, readProfile, readQuery } from '../platform/documents';
 import type { BackendFeature } from '../platform/feature';
+import { removeFromUpcomingRuns } from './remove-from-upcoming-runs';
 
 type MembershipKey = Pick<Membership, 'kennelId' | 'userId'>;
 
@@ -71,12 +72,15 @@ const setRole = createHandler(setRoleEndpoint, ({ role, isGranted, ...key }, con
   }),
 );
 
-const setBarred = createHandler(setBarredEndpoint, ({ isBarred, ...key }, context) =>
-  updateMembership(context, key, (membership) => ({
+const setBarred = createHandler(setBarredEndpoint, async ({ isBarred, ...key }, context) => {
+  await updateMembership(context, key, (membership) => ({
     ...membership,
     isBarred,
     roles: isBarred ? [] : membership.roles,
-  })),
-);
+  }));
+  // This follows the bar, after which the rules refuse new RSVPs.
+  if (isBarred) await removeFromUpcomingRuns(context, key.kennelId, key.userId);
+  return null;
+});
 
 export const rolesFeature: BackendFeature = { handlers: [setRole, setBarred] };

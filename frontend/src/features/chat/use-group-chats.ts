@@ -9,7 +9,7 @@ import { mapRemote, type Remote } from '@/platform/firebase/remote';
 import { useUserId } from '@/platform/session';
 import { useHistory } from '../history/use-history';
 import { useKennels } from '../kennels/use-kennels';
-import { useFollowedKennelIds } from '../memberships/use-memberships';
+import { useFollowedKennelIds, useOwnMemberships } from '../memberships/use-memberships';
 import { useFollowedRuns } from '../runs/use-followed-runs';
 import { useGoingRunIds } from '../runs/use-rsvps';
 
@@ -27,7 +27,7 @@ export interface GroupChatSection {
   data: GroupChat[];
 }
 
-type RunSummary = Pick<Run, 'id' | 'title' | 'number' | 'startAt' | 'finishedAt' | 'tz'>;
+type RunSummary = Pick<Run, 'id' | 'kennelId' | 'title' | 'number' | 'startAt' | 'finishedAt' | 'tz'>;
 
 const useRunLookup = createDocumentLookup('runs', runSchema);
 
@@ -52,10 +52,13 @@ export function useGroupChats(): Remote<GroupChatSection[]> {
   const now = useNow();
   const followedKennelIds = useFollowedKennelIds();
   const kennels = useKennels(followedKennelIds.data ?? []);
-  const runs = useOwnRuns();
+  const memberships = useOwnMemberships().data ?? [];
+  const barredKennelIds = memberships.filter(({ isBarred }) => isBarred).map(({ kennelId }) => kennelId);
+  const runs = useOwnRuns().filter((run) => !barredKennelIds.includes(run.kennelId));
 
   return mapRemote(followedKennelIds, (kennelIds) => {
-    const kennelChats = kennelIds.map((kennelId): GroupChat => ({
+    const allowedKennelIds = kennelIds.filter((kennelId) => !barredKennelIds.includes(kennelId));
+    const kennelChats = allowedKennelIds.map((kennelId): GroupChat => ({
       id: getKennelChatId(kennelId),
       title: kennels.get(kennelId)?.name ?? 'Kennel chat',
       run: null,

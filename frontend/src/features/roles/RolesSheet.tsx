@@ -12,7 +12,8 @@ import { useAction } from '@/platform/use-action';
 import { ROLE_TEXTS } from './role-texts';
 import { useKennelMemberships } from './use-kennel-people';
 
-const BAR_EFFECT = "A barred hasher holds no role, and can't RSVP, track or see the pack in this kennel.";
+const BAR_EFFECT =
+  "A barred hasher loses their roles and comes off this kennel's upcoming runs. They can't RSVP, chat, track or see the pack here.";
 
 interface Props {
   kennelId: string;

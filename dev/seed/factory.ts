@@ -1,3 +1,4 @@
+import { listSearchPrefixes } from '@packhorn/domain/chat/hasher-search';
 import type { Kennel } from '@packhorn/domain/kennels/kennel';
 import { getMembershipId, type Role } from '@packhorn/domain/kennels/membership';
 import { getRsvpId } from '@packhorn/domain/runs/rsvp';
@@ -25,6 +26,7 @@ export function createFactory({ db, auth }: AdminClient) {
       id,
       hashName,
       searchName: normalizeSearchText(hashName),
+      searchPrefixes: listSearchPrefixes(hashName),
       homeKennelId: null,
       createdAt: Date.now(),
       ...overrides,

@@ -19,9 +19,9 @@ async function createKennelChat() {
   };
 }
 
-test('a message to a hasher found by name arrives unread', async ({ openDevice }) => {
+test('a message to a hasher found by part of their name arrives unread', async ({ openDevice }) => {
   const { kennel, user } = await createKennelChat();
-  const friend = await factory.createUser({ hashName: `Åsa ${user.id}`, homeKennelId: kennel.id });
+  const friend = await factory.createUser({ hashName: `Lady Åsa ${user.id}`, homeKennelId: kennel.id });
   const sender = await openDevice({ user, path: '/chats' });
   await sender.getByRole('button', { name: 'Find a hasher' }).click();
   await sender.getByLabel('Search by hash name').fill(`ASA ${user.id}`);

@@ -1,9 +1,14 @@
 match /users/{userId} {
+  function isValidPrefixList(prefixes) {
+    return prefixes is list && prefixes.size() <= 400 && prefixes.join('').size() <= 10000;
+  }
+
   function isValidProfile(data) {
-    return hasExactFields(data, ['hashName', 'searchName', 'homeKennelId', 'createdAt'])
+    return data.keys().hasOnly(['hashName', 'searchName', 'searchPrefixes', 'homeKennelId', 'createdAt'])
       && isText(data.hashName, 1, {{HASH_NAME_MAX_LENGTH}})
       && data.hashName.trim().size() > 0
       && isText(data.searchName, 0, 400)
+      && isValidPrefixList(data.get('searchPrefixes', []))
       && (data.homeKennelId == null || isId(data.homeKennelId))
       && data.createdAt is int;
   }

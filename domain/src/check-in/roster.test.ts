@@ -50,3 +50,9 @@ test.each([
     listNames({ charges: [{ attendanceId: 'a', userId: null, visitorName: 'Visitor', status }] }),
   ).toEqual(expected);
 });
+
+test("a search with a phone's curly apostrophe finds a name with a straight one", () => {
+  expect(filterByName([{ searchName: "o'blivious" }, { searchName: 'ann' }], 'O’Bliv')).toEqual([
+    { searchName: "o'blivious" },
+  ]);
+});

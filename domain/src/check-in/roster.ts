@@ -1,3 +1,4 @@
+import { listSearchWords } from '../chat/hasher-search';
 import { hasRole, type Membership } from '../kennels/membership';
 import type { Charge } from '../payments/charge';
 import type { Attendance } from '../runs/attendance';
@@ -96,6 +97,8 @@ export function compareSearchNames(a: { searchName: string }, b: { searchName: s
 }
 
 export function filterByName<T extends { searchName: string }>(people: readonly T[], text: string): T[] {
-  const words = normalizeSearchText(text).split(' ');
-  return people.filter(({ searchName }) => words.every((word) => searchName.includes(word)));
+  const words = listSearchWords(text);
+  return people.filter(({ searchName }) =>
+    words.every((word) => listSearchWords(searchName).some((nameWord) => nameWord.includes(word))),
+  );
 }

@@ -53,7 +53,7 @@ export function FindHasherScreen() {
         onChangeText={setSearchText}
       />
       {searchText.trim() === '' ? (
-        <EmptyState icon="people" title="Who are you after?" message="Type the start of their hash name." />
+        <EmptyState icon="people" title="Who are you after?" message="Type any word of their hash name." />
       ) : (
         <RemoteView remote={results} subject="hashers">
           {(profiles) => <SearchResults profiles={profiles} />}

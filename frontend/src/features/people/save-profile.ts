@@ -1,3 +1,4 @@
+import { listSearchPrefixes } from '@packhorn/domain/chat/hasher-search';
 import { normalizeSearchText } from '@packhorn/domain/text/search-text';
 import type { ProfileFormValues, UserSettings } from '@packhorn/domain/users/user';
 import { doc, updateDoc, writeBatch } from 'firebase/firestore';
@@ -7,7 +8,11 @@ import { getServices } from '@/platform/services';
 import { useSession } from '@/platform/session';
 
 function toProfileFields(values: ProfileFormValues) {
-  return { ...values, searchName: normalizeSearchText(values.hashName) };
+  return {
+    ...values,
+    searchName: normalizeSearchText(values.hashName),
+    searchPrefixes: listSearchPrefixes(values.hashName),
+  };
 }
 
 export async function createProfile(userId: string, values: ProfileFormValues): Promise<void> {

@@ -28,7 +28,7 @@ interface Props {
 export function Conversation({ chatId, title, isGroup, action, readOnlyNotice, renderJoinPrompt }: Props) {
   const userId = useUserId();
   const isFocused = useIsFocused();
-  const { messages, hasOlder, latestPage, loadOlderPage, removeMessage } = useMessageWindow(chatId);
+  const { messages, hasOlder, latestPage, loadOlderPage } = useMessageWindow(chatId);
   const items = useVisibleMessages(chatId, messages);
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
   const selectedItem = items.find(({ message }) => message.id === selectedMessageId);
@@ -73,7 +73,6 @@ export function Conversation({ chatId, title, isGroup, action, readOnlyNotice, r
           chatId={chatId}
           item={selectedItem}
           isGroup={isGroup}
-          onDelete={removeMessage}
           onClose={() => setSelectedMessageId(null)}
         />
       )}

@@ -44,7 +44,7 @@ export function MessageList({ items, isGroup, hasOlder, loadOlderPage, onSelect 
     return item && <MessageBubble item={item} authorName={isNameShown ? getHashName(author.id) : null} />;
   }
 
-  // Scrolling loads the next page. The button is for a retry, and for a page that is too short to scroll.
+  // Scrolling loads the next page. The button is for a page that is too short to scroll.
   const olderPageControl = (
     <View style={styles.olderPageControl}>
       <Button

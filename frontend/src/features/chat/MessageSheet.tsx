@@ -20,11 +20,10 @@ interface Props {
   chatId: string;
   item: VisibleMessage;
   isGroup: boolean;
-  onDelete: (messageId: string) => void;
   onClose: () => void;
 }
 
-function OwnMessageActions({ chatId, item, onDelete, onClose }: Props) {
+function OwnMessageActions({ chatId, item, onClose }: Props) {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: 'Delete this message?',
@@ -35,7 +34,6 @@ function OwnMessageActions({ chatId, item, onDelete, onClose }: Props) {
     if (!isConfirmed) return;
     if (item.status === 'refused') item.discard();
     else deleteMessage(chatId, item.message);
-    onDelete(item.message.id);
     onClose();
   }
 

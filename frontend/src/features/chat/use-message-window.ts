@@ -1,39 +1,36 @@
-import type { Message } from '@packhorn/domain/chat/message';
-import { appendOlderPage, applyLatestPage, EMPTY_MESSAGE_WINDOW } from '@packhorn/domain/chat/message-window';
+import { type Message, MESSAGE_PAGE_SIZE, messageSchema } from '@packhorn/domain/chat/message';
 import { useState } from 'react';
-import { fetchQuery } from '@/platform/firebase/query-spec';
+import type { QuerySpec } from '@/platform/firebase/query-spec';
 import { useQuery } from '@/platform/firebase/use-live-data';
-import { getServices } from '@/platform/services';
-import { useAction } from '@/platform/use-action';
-import { buildLatestPageQuery, buildOlderPageQuery } from './message-queries';
+import type { Action } from '@/platform/use-action';
 
-/** Listens to the newest page of a chat, and fetches older pages on request. */
+function buildMessagesQuery(chatId: string, limit: number): QuerySpec<Message> {
+  return { collection: `chats/${chatId}/messages`, schema: messageSchema, orderBy: [['at', 'desc']], limit };
+}
+
+/** Listens to the newest messages of a chat. Every loaded message is under a listener, so deletions show at once. */
 export function useMessageWindow(chatId: string) {
-  const latestPage = useQuery(buildLatestPageQuery(chatId), { cacheKey: `messages-${chatId}` });
-  const [messageWindow, setMessageWindow] = useState(EMPTY_MESSAGE_WINDOW);
-  const [appliedPage, setAppliedPage] = useState<Message[]>();
-  if (latestPage.data !== appliedPage) {
-    setAppliedPage(latestPage.data);
-    setMessageWindow(applyLatestPage(messageWindow, latestPage.data ?? []));
-  }
-
-  const loadOlderPage = useAction(async () => {
-    const oldestMessage = messageWindow.messages.at(-1);
-    if (!oldestMessage) return;
-    const page = await fetchQuery(getServices().firebase.db, buildOlderPageQuery(chatId, oldestMessage));
-    // The window can be replaced during the request, and the page would then not connect to it.
-    setMessageWindow((current) =>
-      current.messages.at(-1)?.id === oldestMessage.id ? appendOlderPage(current, page) : current,
-    );
+  const [requestedLimit, setRequestedLimit] = useState(MESSAGE_PAGE_SIZE);
+  const isExtended = requestedLimit > MESSAGE_PAGE_SIZE;
+  // Only the latest page is kept on disk.
+  const latestPage = useQuery(buildMessagesQuery(chatId, MESSAGE_PAGE_SIZE), {
+    cacheKey: `messages-${chatId}`,
   });
+  const extendedRange = useQuery(isExtended ? buildMessagesQuery(chatId, requestedLimit) : null);
 
-  /** The listener does not report deletions beyond the newest page. */
-  function removeMessage(messageId: string): void {
-    setMessageWindow((current) => ({
-      ...current,
-      messages: current.messages.filter(({ id }) => id !== messageId),
-    }));
+  // The previous range stays on screen while a longer one loads.
+  const [loadedRange, setLoadedRange] = useState<{ messages: Message[]; limit: number }>();
+  if (extendedRange.data && extendedRange.data !== loadedRange?.messages) {
+    setLoadedRange({ messages: extendedRange.data, limit: requestedLimit });
   }
+  const { messages, limit } = loadedRange ?? { messages: latestPage.data ?? [], limit: MESSAGE_PAGE_SIZE };
 
-  return { ...messageWindow, latestPage, loadOlderPage, removeMessage };
+  const hasFailed = extendedRange.status === 'offline' || extendedRange.status === 'error';
+  const loadOlderPage: Action<[]> = {
+    // A new listener reads its whole range. Doubling keeps the total below two reads per loaded message.
+    run: async () => setRequestedLimit(2 * limit),
+    isPending: isExtended && extendedRange.status === 'loading',
+    errorMessage: hasFailed ? "They'll load as soon as Packhorn can be reached." : null,
+  };
+  return { messages, hasOlder: messages.length === limit, latestPage, loadOlderPage };
 }

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { getDocFromServer } from 'firebase/firestore';
 import { useIsOnline } from '@/platform/network/connection';
 import { useSession } from '@/platform/session';
@@ -30,6 +31,23 @@ test("keeps another user's files", async () => {
   files.write(`${TEST_USER_ID}2.outbox.messages.jsonl`, 'record');
   await eraseLocalAccountData(TEST_USER_ID);
   expect(listUserFiles(`${TEST_USER_ID}2`)).toHaveLength(1);
+});
+
+test.each(['ImagePicker/camera.jpg', 'ImageManipulator/crop.jpg', 'DocumentPicker/import', 'my-track.gpx'])(
+  'deletes the temporary file %s',
+  async (path) => {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true });
+    await eraseLocalAccountData(TEST_USER_ID);
+    expect(file.exists).toBe(false);
+  },
+);
+
+test("keeps the app's cached assets", async () => {
+  const file = new File(Paths.cache, 'ExponentAsset-icons.ttf');
+  file.create();
+  await eraseLocalAccountData(TEST_USER_ID);
+  expect(file.exists).toBe(true);
 });
 
 test('stops tracking', async () => {

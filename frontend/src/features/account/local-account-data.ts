@@ -8,6 +8,7 @@ import { getServices } from '@/platform/services';
 import { useSession } from '@/platform/session';
 import { files } from '@/platform/storage/files';
 import { createStoredValue } from '@/platform/storage/stored-value';
+import { deleteTemporaryFiles } from '@/platform/storage/temporary-files';
 import { signOutUser } from '../sign-in/sign-out';
 
 /** The users who have signed in on this phone, and so may have files on it. */
@@ -22,6 +23,7 @@ export async function eraseLocalAccountData(userId: string): Promise<void> {
     .list()
     .filter((name) => name.startsWith(`${userId}.`))
     .forEach(files.remove);
+  deleteTemporaryFiles();
   await Image.clearDiskCache();
 }
 

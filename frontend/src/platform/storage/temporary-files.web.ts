@@ -1,0 +1,2 @@
+/** A browser holds picked and exported files in memory only. */
+export function deleteTemporaryFiles(): void {}

@@ -3,21 +3,14 @@ import { SECOND_MS } from '@packhorn/domain/constants';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { useUserId } from '@/platform/session';
-import { createStoredValue, type StoredValue, useStoredValue } from '@/platform/storage/stored-value';
+import { useStoredValue } from '@/platform/storage/stored-value';
+import { createUserValue } from '@/platform/storage/user-value';
 import { type QueuedOperation, queuedOperationSchema } from './check-in-lane';
 
 /** How long a live listener may lag behind an acknowledgement. */
 const LISTENER_LAG_MS = 3 * SECOND_MS;
 
-const storesByOfficerId = new Map<string, StoredValue<QueuedOperation[]>>();
-
-function getStore(officerId: string): StoredValue<QueuedOperation[]> {
-  const store =
-    storesByOfficerId.get(officerId) ??
-    createStoredValue(`${officerId}.acknowledged-check-ins`, z.array(queuedOperationSchema), []);
-  storesByOfficerId.set(officerId, store);
-  return store;
-}
+const getStore = createUserValue('acknowledged-check-ins', z.array(queuedOperationSchema), []);
 
 export function storeAcknowledgedOperations(records: QueuedOperation[]): void {
   for (const [officerId, officerRecords] of groupBy(records, (record) => record.officerId)) {

@@ -15,7 +15,7 @@ import {
   saveWriteUpEndpoint,
   sendWriteUpEndpoint,
 } from '@packhorn/domain/write-ups/write-up';
-import { doc, setDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createHttpMediaStore } from '@/platform/media/http-media-store';
 import { buildKennel, DEFAULT_POSITION } from '../../dev/seed/builders';
@@ -31,10 +31,15 @@ async function writeAs(user, collectionPath, { id, ...fields }) {
   await setDoc(doc((await getClient(user)).db, collectionPath, id), fields);
 }
 
+function uploadChunk(user, run) {
+  const chunk = { ...buildChunk(user.id), uploadedAt: serverTimestamp() };
+  return writeAs(user, `runs/${run.id}/privateTrackPoints`, chunk);
+}
+
 async function addPositions(user, run) {
   const userId = user.id;
   const line = buildTrailLine([[DEFAULT_POSITION, getPositionFromStart(0, 500)]], { userId });
-  await writeAs(user, `runs/${run.id}/privateTrackPoints`, buildChunk(userId));
+  await uploadChunk(user, run);
   await writeAs(user, `runs/${run.id}/marks`, buildMark({ userId, official: true }));
   await writeAs(user, `runs/${run.id}/lostAlerts`, buildLostAlert(userId));
   await factory.saveDocument(`runs/${run.id}/trailLines`, line);
@@ -49,7 +54,7 @@ async function addPositions(user, run) {
     startAt: run.startAt,
     start: { lat: 1, lng: 1 },
   });
-  await writeAs(user, `runs/${distantRun.id}/privateTrackPoints`, buildChunk(userId));
+  await uploadChunk(user, distantRun);
 
   const runners = encodePackView({
     pack: new Map([[userId, buildRunner(userId, DEFAULT_POSITION)]]),

@@ -2,17 +2,18 @@ import { getHistoryEndpoint, type History, historySchema } from '@packhorn/domai
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { callApi } from '@/platform/firebase/call-api';
-import { createLiveSource, type LiveSource, type SnapshotObserver } from '@/platform/firebase/live-source';
+import { getSharedSource, type LiveSource, type SnapshotObserver } from '@/platform/firebase/live-source';
 import type { Remote } from '@/platform/firebase/remote';
 import { useUserId } from '@/platform/session';
 import { createCacheEntry } from '@/platform/storage/cache';
 
-const sourcesByUserId = new Map<string, LiveSource<History>>();
+const subscribedUserIds = new Set<string>();
 let lastRequestAt = 0;
 
 /** Returns the function that discards the response. */
-function requestHistory(observer: SnapshotObserver<History>): () => void {
+function requestHistory(userId: string, observer: SnapshotObserver<History>): () => void {
   let isActive = true;
+  subscribedUserIds.add(userId);
   lastRequestAt = Date.now();
   callApi(getHistoryEndpoint, null).then(
     (history) => isActive && observer.onServerData(history),
@@ -20,24 +21,20 @@ function requestHistory(observer: SnapshotObserver<History>): () => void {
   );
   return () => {
     isActive = false;
+    subscribedUserIds.delete(userId);
   };
 }
 
 function getHistorySource(userId: string): LiveSource<History> {
-  const source =
-    sourcesByUserId.get(userId) ??
-    createLiveSource({
-      listen: requestHistory,
-      cacheEntry: createCacheEntry(userId, 'history', historySchema),
-      onIdle: () => sourcesByUserId.delete(userId),
-    });
-  sourcesByUserId.set(userId, source);
-  return source;
+  return getSharedSource(`history/${userId}`, () => ({
+    listen: (observer) => requestHistory(userId, observer),
+    cacheEntry: createCacheEntry(userId, 'history', historySchema),
+  }));
 }
 
 /** Reloads the history for every mounted screen that shows it. */
 export function refreshHistory(userId: string): void {
-  sourcesByUserId.get(userId)?.getState().retry();
+  if (subscribedUserIds.has(userId)) getHistorySource(userId).getState().retry();
 }
 
 /** The signed-in user's history. It is reloaded when the screen gains focus and it is older than `maxAgeMs`. */

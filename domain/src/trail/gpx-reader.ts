@@ -6,8 +6,8 @@ import { countPoints, type Segments } from './trail-line';
 const BYTES_PER_MB = 1024 * 1024;
 export const MAX_GPX_BYTES = 10 * BYTES_PER_MB;
 
-const ROOT_START_PATTERN = /<(\w+:)?gpx[\s/>]/i;
-const ROOT_END_PATTERN = /<\/(\w+:)?gpx\s*>|<(\w+:)?gpx(\s[^<>]*)?\/>/i;
+const ROOT_START_PATTERN = /<([\w.-]+:)?gpx[\s/>]/gi;
+const ROOT_END_PATTERN = /<\/([\w.-]+:)?gpx\s*>|<([\w.-]+:)?gpx(\s[^<>]*)?\/>/gi;
 /** txml treats these as HTML, and starts again from the top of the text when one is not closed. */
 const RAW_TEXT_TAG_PATTERN = /<(\/?)(script|style)(?=[\s/>=])/g;
 /** Dropping these before parsing halves the time that a long track takes. */
@@ -25,7 +25,7 @@ export interface Waypoint extends Position {
 
 export interface GpxContent {
   name: string;
-  /** The track segments, or the routes of a file that has no track points. Unfiltered. */
+  /** The track segments, or the routes of a file whose tracks make no line. Unfiltered. */
   segments: Segments;
   waypoints: Waypoint[];
 }
@@ -71,10 +71,13 @@ function readPosition(node: TNode, index: number): Position {
   return { lat: readCoordinate(node, 'lat', index), lng: readCoordinate(node, 'lon', index) };
 }
 
+/** A point without any attribute has no position to lose, so it is skipped instead of refused. */
+const hasAttributes = ({ attributes }: TNode) => Object.keys(attributes).length > 0;
+
 function readSegments(parents: TNode[], pointName: 'trkpt' | 'rtept'): Segments {
   let pointIndex = 0;
   return parents
-    .map((parent) => listChildren(parent, pointName).map((node) => readPosition(node, pointIndex++)))
+    .map((parent) => listChildren(parent, pointName).filter(hasAttributes).map((node) => readPosition(node, pointIndex++)))
     .filter((segment) => segment.length > 0);
 }
 
@@ -88,20 +91,23 @@ function parseXml(text: string): TNode['children'] {
   }
 }
 
+const countMatches = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
 /** txml skips over broken markup, so a point can be in the text and missing from the tree. */
-function checkNoPointIsLost(text: string, pointName: 'trkpt' | 'rtept', segments: Segments): void {
-  const startTags =
-    text.replace(UNPARSED_TEXT_PATTERN, '').match(new RegExp(`[^:]${pointName}\\s+\\w+=`, 'g')) ?? [];
-  if (startTags.length > countPoints(segments)) throw new UserError(DAMAGED_MESSAGE);
+function checkNoPointIsLost(markup: string, pointName: 'trkpt' | 'rtept', segments: Segments): void {
+  // Matches a start tag with or without its `<`, but not a longer name, a prefixed one or one after `&lt;`.
+  const startTagPattern = new RegExp(`[^\\w:;]${pointName}\\s+\\w+=`, 'g');
+  if (countMatches(markup, startTagPattern) > countPoints(segments)) throw new UserError(DAMAGED_MESSAGE);
 }
 
-function parseRoot(text: string): TNode {
+/** `markup` is `text` without its comments and CDATA sections. */
+function parseRoot(text: string, markup: string): TNode {
   if (text.trim() === '') throw new UserError('This file is empty.');
-  const hasRootStart = ROOT_START_PATTERN.test(text);
-  if (hasRootStart && !ROOT_END_PATTERN.test(text)) {
+  const rootCount = countMatches(markup, ROOT_START_PATTERN);
+  if (rootCount > countMatches(markup, ROOT_END_PATTERN)) {
     throw new UserError('This GPX file is cut short: its end is missing. Export or download it again.');
   }
-  const [root, ...otherRoots] = hasRootStart ? listChildren({ children: parseXml(text) }, 'gpx') : [];
+  const [root, ...otherRoots] = rootCount > 0 ? listChildren({ children: parseXml(text) }, 'gpx') : [];
   if (!root)
     throw new UserError("This isn't a GPX file. Export the trail as GPX, in UTF-8, and choose that file.");
   return { ...root, children: [root, ...otherRoots].flatMap(({ children }) => children) };
@@ -109,7 +115,8 @@ function parseRoot(text: string): TNode {
 
 /** Reads GPX 1.0 or 1.1. Throws a `UserError` that names what is wrong with the file. */
 export function readGpx(text: string): GpxContent {
-  const root = parseRoot(text);
+  const markup = text.replace(UNPARSED_TEXT_PATTERN, '');
+  const root = parseRoot(text, markup);
   const tracks = listChildren(root, 'trk');
   const routes = listChildren(root, 'rte');
   const trackSegments = readSegments(
@@ -117,17 +124,18 @@ export function readGpx(text: string): GpxContent {
     tracks.flatMap((track) => [track, ...listChildren(track, 'trkseg')]),
     'trkpt',
   );
-  const hasTrack = trackSegments.length > 0;
-  const segments = hasTrack ? trackSegments : readSegments(routes, 'rtept');
-  checkNoPointIsLost(text, hasTrack ? 'trkpt' : 'rtept', segments);
+  checkNoPointIsLost(markup, 'trkpt', trackSegments);
+  const usesRoutes = routes.length > 0 && countPoints(trackSegments) < 2;
+  const segments = usesRoutes ? readSegments(routes, 'rtept') : trackSegments;
+  if (usesRoutes) checkNoPointIsLost(markup, 'rtept', segments);
   const waypoints = listChildren(root, 'wpt').map((node, index) => ({
     ...readPosition(node, index),
     name: readChildText(node, 'name'),
-    description: readChildText(node, 'desc'),
+    description: readChildText(node, 'desc') || readChildText(node, 'cmt'),
   }));
   if (segments.length === 0 && waypoints.length === 0) {
     throw new UserError('This GPX file has no track, route or waypoints in it.');
   }
-  const names = (hasTrack ? tracks : routes).map((node) => readChildText(node, 'name'));
+  const names = (usesRoutes ? routes : tracks).map((node) => readChildText(node, 'name'));
   return { name: names.find(Boolean) ?? '', segments, waypoints };
 }

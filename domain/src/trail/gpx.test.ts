@@ -29,6 +29,13 @@ describe('readGpx', () => {
       createGpx(`<metadata><link href="x"><text>y</text></link></metadata>${TRACK}`),
     ],
     ['a track in a comment', createGpx(`<!-- ${TRACK} -->${TRACK}`)],
+    ['a document type', GPX.replace('<gpx', '<!DOCTYPE gpx [<!ELEMENT trkpt ANY>]><gpx')],
+    ['a style sheet instruction', GPX.replace('<gpx', '<?xml-stylesheet href="a.xsl"?><gpx')],
+    ['markup in CDATA', createGpx(`<desc><![CDATA[<style><br>${POINTS}</gpx>]]></desc>${TRACK}`)],
+    ['escaped markup', createGpx(`<desc>&lt;trkpt lat="1" lon="2"/&gt;</desc>${TRACK}`)],
+    ['a point in an extension', createGpx(`${TRACK}<extensions><last_trkpt lat="1" lon="2"/></extensions>`)],
+    ['spaced attributes in another order', GPX.replace('lat="1.5" lon="-2"', 'lon = "-2E0"\nlat=" +1.5 "')],
+    ['a point without a position', GPX.replace('<trkseg>', '<trkseg><trkpt><ele>3</ele></trkpt>')],
     ['an empty segment', GPX.replace('<trkseg>', '<trkseg/><trkseg>')],
     ['no segment element', createGpx(`<trk>${POINTS}</trk>`)],
     ['a route beside the track', createGpx(ROUTE + TRACK)],
@@ -39,6 +46,16 @@ describe('readGpx', () => {
 
   test('reads the route of a file without a track', () => {
     expect(readGpx(createGpx(ROUTE)).segments).toEqual([[{ lat: 5, lng: 6 }]]);
+  });
+
+  test('reads the route of a file whose track has one point', () => {
+    const text = createGpx(`${ROUTE}<trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk>`);
+    expect(readGpx(text).segments).toEqual([[{ lat: 5, lng: 6 }]]);
+  });
+
+  test('takes the comment of a waypoint without a description', () => {
+    const text = createGpx('<wpt lat="1" lon="2"><cmt>By the oak</cmt></wpt>');
+    expect(readGpx(text).waypoints[0].description).toBe('By the oak');
   });
 
   test('keeps several tracks apart', () => {
@@ -58,6 +75,8 @@ describe('readGpx', () => {
     [createGpx(''), 'no track, route or waypoints'],
     ['<gpx version="1.1"/>', 'no track, route or waypoints'],
     [GPX.slice(0, -30), 'cut short'],
+    [`<!-- <gpx></gpx> -->${GPX.slice(0, GPX.lastIndexOf('<trkpt'))}`, 'cut short'],
+    [GPX + GPX.slice(0, GPX.lastIndexOf('<trkpt')), 'cut short'],
     [GPX.replace('</ele>', ''), "tags don't match"],
     [GPX.replace('<ele>', '<style><ele>'), "tags don't match"],
     [GPX.replace('1.6', '96'), 'Point 2 in this file has an invalid latitude: "96".'],

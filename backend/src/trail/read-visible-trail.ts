@@ -1,3 +1,4 @@
+import { indexById } from '@packhorn/domain/collections';
 import { markSchema } from '@packhorn/domain/marks/mark';
 import type { Run } from '@packhorn/domain/runs/run';
 import {
@@ -21,12 +22,12 @@ async function readVisibleLines(
   until: number,
 ): Promise<TrailLine[]> {
   if (access === 'none') return [];
-  if (access === 'uncovered') {
-    const lines = await readQuery(db.collection(`runs/${runId}/uncoveredLines`), uncoveredLineSchema);
-    return lines.flatMap((line) => rewindUncoveredLine(line, until) ?? []);
-  }
   const lines = await readQuery(db.collection(`runs/${runId}/trailLines`), trailLineSchema);
-  return lines.filter((line) => line.updatedAt <= until);
+  if (access === 'all') return lines.filter((line) => line.updatedAt <= until);
+  const uncoveredById = indexById(
+    await readQuery(db.collection(`runs/${runId}/uncoveredLines`), uncoveredLineSchema),
+  );
+  return lines.flatMap((line) => rewindUncoveredLine(line, uncoveredById.get(line.id), until) ?? []);
 }
 
 /** The marks and lines that the pack could see at `until`, with their symbols and without user ids or notes. */

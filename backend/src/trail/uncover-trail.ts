@@ -4,7 +4,8 @@ import type { Run } from '@packhorn/domain/runs/run';
 import { decodeChunk, trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { measurePath } from '@packhorn/domain/trail/measured-path';
 import {
-  advanceReachedOffset,
+  extendReachedRanges,
+  getRangesLengthM,
   isMarkReached,
   isNearFront,
   type LineProgress,
@@ -16,7 +17,7 @@ import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { trailLineSchema } from '@packhorn/domain/trail/trail-line';
 import {
   buildUncoveredLine,
-  getReachedOffsetM,
+  getReachedRanges,
   uncoveredLineSchema,
 } from '@packhorn/domain/trail/uncovered-line';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -63,14 +64,15 @@ function uncoverLines(db: Firestore, run: Run, runner: RunnerProgress, now: numb
     return lines.map((line) => {
       const previous = uncoveredById.get(line.id);
       const path = measurePath(decodeSegments(line.path));
-      const previousReachedM = getReachedOffsetM(line, path, previous);
-      const reachedM = advanceReachedOffset(path, previousReachedM, runner.points, run.startAt);
+      const previousRanges = getReachedRanges(line, previous);
+      const reachedRanges = extendReachedRanges(path, previousRanges, runner.points, run.startAt);
+      const advanceM = getRangesLengthM(reachedRanges) - getRangesLengthM(previousRanges);
       const isEdited = previous !== undefined && previous.updatedAt !== line.updatedAt;
-      if (isEdited || reachedM - previousReachedM >= MIN_ADVANCE_M) {
-        const { id, ...fields } = buildUncoveredLine(line, previous, reachedM, now);
+      if (isEdited || advanceM >= MIN_ADVANCE_M) {
+        const { id, ...fields } = buildUncoveredLine(line, previous, reachedRanges, now);
         transaction.set(uncoveredCollection.doc(id), fields);
       }
-      return { path, reachedM };
+      return { path, reachedRanges };
     });
   });
 }

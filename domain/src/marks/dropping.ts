@@ -15,9 +15,10 @@ export function isLiveFix(fix: Fix, now: number): boolean {
   return Math.abs(now - fix.t) <= LIVE_FIX_MAX_AGE_MS && fix.accuracy <= MAX_USABLE_ACCURACY_M;
 }
 
-/** Hares mark at any time, and the pack while tracking is open. */
+/** Hares mark at any time, and the pack while tracking is open, except a former hare who is still concealed. */
 export function isMarkingOpen(run: Run, userId: string, now: number): boolean {
-  return run.hareIds.includes(userId) ? run.cancelledAt === null : isTrackingOpen(run, now);
+  if (run.hareIds.includes(userId)) return run.cancelledAt === null;
+  return isTrackingOpen(run, now) && !run.concealedHareIds.includes(userId);
 }
 
 /** Whether `candidate` is a second tap for a mark that its owner has only just dropped. */

@@ -66,14 +66,38 @@ export function findNearestOffsetM(
   return nearestOffsetM;
 }
 
-/** The part of the path from its first point up to `endOffsetM`. */
-export function slicePath(path: MeasuredPath, endOffsetM: number): Segments {
+/** The part of a path between two offsets. */
+export interface OffsetRange {
+  startM: number;
+  endM: number;
+}
+
+function getEdgePosition({ from, to, offsetM, lengthM }: Edge, targetOffsetM: number): Position {
+  if (targetOffsetM <= offsetM) return from;
+  if (targetOffsetM >= offsetM + lengthM) return to;
+  return interpolatePosition(from, to, (targetOffsetM - offsetM) / lengthM);
+}
+
+export function slicePath(path: MeasuredPath, { startM, endM }: OffsetRange): Segments {
   const segments: Position[][] = [];
-  for (const { from, to, offsetM, lengthM } of path.edges) {
-    if (offsetM >= endOffsetM) break;
-    if (segments.at(-1)?.at(-1) !== from) segments.push([from]);
-    const fraction = (endOffsetM - offsetM) / lengthM;
-    segments.at(-1)?.push(fraction >= 1 ? to : interpolatePosition(from, to, fraction));
+  for (const edge of path.edges) {
+    if (edge.offsetM + edge.lengthM <= startM) continue;
+    if (edge.offsetM >= endM) break;
+    if (segments.at(-1)?.at(-1) !== edge.from) segments.push([getEdgePosition(edge, startM)]);
+    segments.at(-1)?.push(getEdgePosition(edge, endM));
   }
   return segments;
+}
+
+/** The path's points, with more between them wherever they are over `maxSpacingM` apart. */
+export function samplePath(path: MeasuredPath, maxSpacingM: number): Position[] {
+  const positions: Position[] = [];
+  for (const edge of path.edges) {
+    if (positions.at(-1) !== edge.from) positions.push(edge.from);
+    for (let distanceM = maxSpacingM; distanceM < edge.lengthM; distanceM += maxSpacingM) {
+      positions.push(getEdgePosition(edge, edge.offsetM + distanceM));
+    }
+    positions.push(edge.to);
+  }
+  return positions;
 }

@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { buildMark, buildTrailLine } from '../../../dev/seed/trail-builders';
 import { createPath, createPosition, LOOP } from '../testing/positions';
 import { measurePath, slicePath } from './measured-path';
-import { advanceReachedOffset, isMarkReached } from './progress';
+import { extendReachedRanges, INITIAL_RANGES, isMarkReached } from './progress';
 import { decodeSegments } from './segment-codec';
 import { getSegmentsLengthM } from './trail-line';
-import { buildUncoveredLine, getReachedOffsetM, rewindUncoveredLine } from './uncovered-line';
+import { buildUncoveredLine, getReachedRanges, rewindUncoveredLine, uncoveredLineSchema } from './uncovered-line';
 
 const RUN_START_AT = 1_000;
 const loop = measurePath([LOOP]);
@@ -17,63 +17,81 @@ const toPoints = (positions, t = RUN_START_AT) =>
 /** A position every 20 m along `path`. */
 function listPositionsAlong(path, fromM, toM) {
   return Array.from({ length: (toM - fromM) / 20 }, (_, index) =>
-    slicePath(path, fromM + 20 * (index + 1))
+    slicePath(path, { startM: 0, endM: fromM + 20 * (index + 1) })
       .at(-1)
       .at(-1),
   );
 }
-const advanceBy = (positions, reachedM = 0, path = loop) =>
-  advanceReachedOffset(path, reachedM, toPoints(positions), RUN_START_AT);
 
-describe('advanceReachedOffset', () => {
+/** Each pair is `[startM, endM]`. */
+const createRanges = (...pairs) => pairs.map(([startM, endM]) => ({ startM, endM }));
+const roundRanges = (ranges) => ranges.map(({ startM, endM }) => [Math.round(startM), Math.round(endM)]);
+const advanceBy = (positions, ranges = INITIAL_RANGES, path = loop) =>
+  roundRanges(extendReachedRanges(path, ranges, toPoints(positions), RUN_START_AT));
+
+describe('extendReachedRanges', () => {
   test('standing at the start of a loop never uncovers its end', () => {
     const jitterM = fc.integer({ min: -60, max: 60 });
     const positions = fc
       .array(fc.tuple(jitterM, jitterM), { maxLength: 200, size: 'max' })
       .map((corners) => createPath(...corners));
-    fc.assert(fc.property(positions, (standingPositions) => advanceBy(standingPositions) <= 61));
-  });
-
-  test('uncovers as far as the runner has come', () => {
-    expect(advanceBy(listPositionsAlong(loop, 0, 1_400))).toBeCloseTo(1_400, 0);
-  });
-
-  test('running the whole loop uncovers its end', () => {
-    expect(advanceBy(listPositionsAlong(loop, 0, 4_000))).toBeCloseTo(loop.lengthM, 0);
-  });
-
-  test('a latecomer who walks in along the last stretch uncovers nothing', () => {
-    expect(advanceBy(listPositionsAlong(loop, 3_200, 4_000))).toBeCloseTo(0, 0);
-  });
-
-  test('a runner at the back changes nothing', () => {
-    expect(advanceBy(listPositionsAlong(loop, 0, 400), 1_500)).toBe(1_500);
-  });
-
-  test('following the line again after a shortcut catches up', () => {
-    expect(advanceBy(listPositionsAlong(loop, 1_400, 1_600), 600)).toBeCloseTo(1_600, 0);
-  });
-
-  test('crossing a later stretch while checking uncovers nothing', () => {
-    expect(advanceBy(createPath([940, 400], [970, 400], [1_000, 400], [1_030, 400], [1_060, 400]), 600)).toBe(
-      600,
+    fc.assert(
+      fc.property(positions, (standingPositions) => advanceBy(standingPositions).every(([, endM]) => endM <= 61)),
     );
   });
 
-  test('following a later stretch before the start time uncovers nothing', () => {
+  test('uncovers as far as the runner has come', () => {
+    expect(advanceBy(listPositionsAlong(loop, 0, 1_400))).toEqual([[0, 1_400]]);
+  });
+
+  test('running the whole loop uncovers its end', () => {
+    expect(advanceBy(listPositionsAlong(loop, 0, 4_000))).toEqual([[0, 4_000]]);
+  });
+
+  test('a latecomer who walks in along the end of the loop uncovers nothing', () => {
+    expect(advanceBy(listPositionsAlong(loop, 3_200, 4_000))).toEqual([[0, 0]]);
+  });
+
+  test('a runner at the back changes nothing', () => {
+    expect(advanceBy(listPositionsAlong(loop, 0, 400), createRanges([0, 1_500]))).toEqual([[0, 1_500]]);
+  });
+
+  test.each([1_400, 2_400])('a shortcut to %i m uncovers only what the runner follows', (rejoinM) => {
+    expect(advanceBy(listPositionsAlong(loop, rejoinM - 20, rejoinM + 400), createRanges([0, 600]))).toEqual([
+      [0, 600],
+      [rejoinM, rejoinM + 400],
+    ]);
+  });
+
+  test('the pack uncovers the part that a short-cutter skipped', () => {
+    const ranges = createRanges([0, 600], [1_400, 1_800]);
+    expect(advanceBy(listPositionsAlong(loop, 600, 1_500), ranges)).toEqual([[0, 1_800]]);
+  });
+
+  test('crossing a later part while checking uncovers nothing', () => {
+    const positions = createPath([940, 400], [970, 400], [1_000, 400], [1_030, 400], [1_060, 400]);
+    expect(advanceBy(positions, createRanges([0, 600]))).toEqual([[0, 600]]);
+  });
+
+  test('following a later part backwards uncovers nothing', () => {
+    const positions = listPositionsAlong(loop, 1_200, 1_800).reverse();
+    expect(advanceBy(positions, createRanges([0, 600]))).toEqual([[0, 600]]);
+  });
+
+  test('following a later part before the start time uncovers nothing', () => {
     const points = toPoints(listPositionsAlong(loop, 600, 900), RUN_START_AT - 1);
-    expect(advanceReachedOffset(loop, 0, points, RUN_START_AT)).toBe(0);
+    expect(extendReachedRanges(loop, INITIAL_RANGES, points, RUN_START_AT)).toEqual(INITIAL_RANGES);
   });
 
   test('continues across a gap in the line', () => {
     const path = measurePath([createPath([0, 0], [400, 0]), createPath([900, 0], [1_300, 0])]);
-    expect(advanceBy(listPositionsAlong(path, 0, 600), 0, path)).toBeCloseTo(600, 0);
+    expect(advanceBy(listPositionsAlong(path, 0, 600), INITIAL_RANGES, path)).toEqual([[0, 600]]);
   });
 });
 
 describe('isMarkReached', () => {
   const isReached = (mark, reachedM, position) =>
-    isMarkReached(mark, [{ path: loop, reachedM }], { points: toPoints([position]), distanceM: reachedM });
+    isMarkReached(mark, [{ path: loop, reachedRanges: createRanges([0, reachedM]) }], { points: toPoints([position]), distanceM: reachedM });
 
   test.each([
     [400, false],
@@ -92,6 +110,12 @@ describe('isMarkReached', () => {
     expect(isReached(buildMark(createPosition(0, 30)), 10, createPosition(0, 20))).toBe(false);
   });
 
+  test('a mark on a part that was skipped stays hidden', () => {
+    const lines = [{ path: loop, reachedRanges: createRanges([0, 300], [900, 1_200]) }];
+    const runner = { points: toPoints([createPosition(1_000, 200)]), distanceM: 1_000 };
+    expect(isMarkReached(buildMark(createPosition(600)), lines, runner)).toBe(false);
+  });
+
   test('a false trail off the line is reached by going there', () => {
     expect(isReached(buildMark(createPosition(500, 200)), 500, createPosition(500, 180))).toBe(true);
   });
@@ -105,24 +129,36 @@ describe('isMarkReached', () => {
 describe('uncovered lines', () => {
   const line = buildTrailLine([LOOP], { updatedAt: 1 });
   const getLengthM = ({ path }) => getSegmentsLengthM(decodeSegments(path));
-  const earlier = buildUncoveredLine(line, undefined, 300, 10_000);
-  const later = buildUncoveredLine(line, earlier, 1_200, 900_000);
+  const earlier = buildUncoveredLine(line, undefined, createRanges([0, 300]), 10_000);
+  const later = buildUncoveredLine(line, earlier, createRanges([0, 600], [900, 1_200]), 900_000);
+  const editLine = (...corners) => buildTrailLine([createPath(...corners)], { updatedAt: 2 });
 
-  test('hold nothing beyond the reached offset', () => {
-    expect(getLengthM(later)).toBeCloseTo(1_200, 0);
+  test('hold only the reached ranges', () => {
+    const lengthsM = decodeSegments(later.path).map((segment) => Math.round(getSegmentsLengthM([segment])));
+    expect(lengthsM).toEqual([600, 300]);
   });
 
   test('rewind to what was reached at an earlier time', () => {
-    expect(getLengthM(rewindUncoveredLine(later, 840_000))).toBeCloseTo(300, 0);
+    expect(getLengthM(rewindUncoveredLine(line, later, 840_000))).toBeCloseTo(300, 0);
+  });
+
+  test('do not apply their offsets to an edited line', () => {
+    expect(rewindUncoveredLine(editLine([0, 0], [-3_000, 0]), later, 900_000)).toBeNull();
   });
 
   test('start again when the hare moves the line elsewhere', () => {
-    const movedPath = measurePath([createPath([0, 0], [-3_000, 0])]);
-    expect(getReachedOffsetM({ ...line, updatedAt: 2 }, movedPath, later)).toBe(0);
+    expect(roundRanges(getReachedRanges(editLine([0, 0], [-3_000, 0]), later))).toEqual([[0, 0]]);
   });
 
   test('keep their progress when the hare edits the line further on', () => {
-    const editedPath = measurePath([createPath([0, 0], [1_000, 0], [1_000, 3_000])]);
-    expect(getReachedOffsetM({ ...line, updatedAt: 2 }, editedPath, later)).toBeCloseTo(1_200, 0);
+    expect(roundRanges(getReachedRanges(editLine([0, 0], [1_000, 0], [1_000, 3_000]), later))).toEqual([
+      [0, 600],
+      [900, 1_200],
+    ]);
+  });
+
+  test('are read from a document without `laterRanges`', () => {
+    const stored = uncoveredLineSchema.parse({ ...earlier, history: [{ at: 1, reachedM: 300 }] });
+    expect(getReachedRanges(line, stored)).toEqual(createRanges([0, 300]));
   });
 });

@@ -2,65 +2,105 @@ import type { Position } from '../geo/position';
 import { getDistanceM } from '../geo/sphere';
 import type { MapMark } from '../marks/mark';
 import type { TrackPoint } from '../tracking/track-point';
-import { findNearestOffsetM, type MeasuredPath } from './measured-path';
+import { findNearestOffsetM, type MeasuredPath, type OffsetRange } from './measured-path';
 
 /** A runner or a mark this close to a line is on it. */
 export const ON_LINE_RADIUS_M = 40;
 /** A less accurate position says nothing about which mark or line a runner is at. */
 export const MAX_USABLE_ACCURACY_M = 100;
-/** Only this much beyond the reached offset is matched, so the end of a loop is not matched from its start. */
-export const MATCH_WINDOW_M = 150;
+/** Only this much beyond a reached range is matched, so the end of a loop is not matched from its start. */
+const MATCH_WINDOW_M = 150;
 
-const MAX_SHORTCUT_M = 1_500;
 /** After a shortcut, a runner must follow the line this far before it counts as reached. */
 const REJOIN_DISTANCE_M = 80;
-const MARK_LOOKAHEAD_M = 20;
+const MARK_MARGIN_M = 20;
 const MIN_DISTANCE_TO_FINISH_M = 500;
 const FRONT_RADIUS_M = 300;
 
-/**
- * Advances `reachedM` along `path` by one runner's `points`, which are in time order.
- * Shortcuts count only from `runStartAt`, because people walk to the start along any street.
- */
-export function advanceReachedOffset(
-  path: MeasuredPath,
-  reachedM: number,
-  points: readonly TrackPoint[],
-  runStartAt: number,
-): number {
-  const maxShortcutM = Math.min(MAX_SHORTCUT_M, path.lengthM / 2);
-  let rejoin: { position: Position; offsetM: number } | null = null;
+/** The reached ranges of a line that nobody has run yet. */
+export const INITIAL_RANGES: readonly OffsetRange[] = [{ startM: 0, endM: 0 }];
 
-  for (const point of points) {
-    const findOffsetM = (minOffsetM: number, maxOffsetM: number) =>
-      findNearestOffsetM(path, point, { radiusM: ON_LINE_RADIUS_M, minOffsetM, maxOffsetM });
+/** An unreached range that a runner has been following since `firstPosition`. */
+interface Rejoin extends OffsetRange {
+  firstPosition: Position;
+}
 
-    const nextOffsetM = findOffsetM(reachedM, reachedM + Math.min(MATCH_WINDOW_M, maxShortcutM));
-    reachedM = nextOffsetM ?? reachedM;
+function findOffsetM(path: MeasuredPath, position: Position, { startM, endM }: OffsetRange): number | null {
+  return findNearestOffsetM(path, position, { radiusM: ON_LINE_RADIUS_M, minOffsetM: startM, maxOffsetM: endM });
+}
 
-    const isOffReachedPart = nextOffsetM === null && findOffsetM(0, reachedM) === null;
-    const laterOffsetM =
-      isOffReachedPart && point.t >= runStartAt ? findOffsetM(reachedM, reachedM + maxShortcutM) : null;
-    if (laterOffsetM === null) {
-      rejoin = null;
-      continue;
-    }
-    rejoin ??= { position: point, offsetM: laterOffsetM };
-    const followedM = Math.min(laterOffsetM - rejoin.offsetM, getDistanceM(rejoin.position, point));
-    if (followedM >= REJOIN_DISTANCE_M) reachedM = laterOffsetM;
+function findNextOffsetM(path: MeasuredPath, position: Position, { endM }: OffsetRange): number | null {
+  return findOffsetM(path, position, { startM: endM, endM: endM + Math.min(MATCH_WINDOW_M, path.lengthM / 2) });
+}
+
+/** Sorts `ranges` and joins those that overlap. */
+function mergeRanges(ranges: readonly OffsetRange[]): OffsetRange[] {
+  const mergedRanges: OffsetRange[] = [];
+  for (const { startM, endM } of [...ranges].sort((a, b) => a.startM - b.startM)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && startM <= previous.endM) previous.endM = Math.max(previous.endM, endM);
+    else mergedRanges.push({ startM, endM });
   }
-  return reachedM;
+  return mergedRanges;
+}
+
+/** Continues `rejoin` to `position`, or else starts another there, at most half the line beyond `farthestM`. */
+function advanceRejoin(
+  path: MeasuredPath,
+  rejoin: Rejoin | null,
+  position: Position,
+  farthestM: number,
+): Rejoin | null {
+  const nextOffsetM = rejoin && findNextOffsetM(path, position, rejoin);
+  if (rejoin && nextOffsetM !== null) return { ...rejoin, endM: nextOffsetM };
+  const offsetM = findOffsetM(path, position, { startM: 0, endM: farthestM + path.lengthM / 2 });
+  return offsetM === null ? null : { firstPosition: position, startM: offsetM, endM: offsetM };
+}
+
+function isRejoinComplete({ firstPosition, startM, endM }: Rejoin, position: Position): boolean {
+  return Math.min(endM - startM, getDistanceM(firstPosition, position)) >= REJOIN_DISTANCE_M;
+}
+
+/**
+ * Adds the parts of `path` that one runner followed; `points` are in time order. A part that they skipped stays
+ * unreached. Shortcuts count only from `runStartAt`, because people walk to the start along any street.
+ */
+export function extendReachedRanges(
+  path: MeasuredPath,
+  reachedRanges: readonly OffsetRange[],
+  points: readonly Omit<TrackPoint, 'accuracy'>[],
+  runStartAt: number,
+): readonly OffsetRange[] {
+  let ranges = reachedRanges;
+  let rejoin: Rejoin | null = null;
+  for (const point of points) {
+    ranges = mergeRanges(
+      ranges.map((range) => ({ ...range, endM: findNextOffsetM(path, point, range) ?? range.endM })),
+    );
+    const canRejoin = point.t >= runStartAt && ranges.every((range) => findOffsetM(path, point, range) === null);
+    rejoin = canRejoin ? advanceRejoin(path, rejoin, point, ranges.at(-1)?.endM ?? 0) : null;
+    if (rejoin && isRejoinComplete(rejoin, point)) ranges = mergeRanges([...ranges, rejoin]);
+  }
+  return ranges;
+}
+
+export function getRangesLengthM(ranges: readonly OffsetRange[]): number {
+  return ranges.reduce((total, { startM, endM }) => total + endM - startM, 0);
 }
 
 /** A finish belongs to the end of its line, also where the line's start passes closer to it. */
 function findMarkOffsetM(path: MeasuredPath, mark: MapMark): number | null {
-  const minOffsetM = mark.meaning === 'finish' ? path.lengthM / 2 : 0;
-  return findNearestOffsetM(path, mark, { radiusM: ON_LINE_RADIUS_M, minOffsetM });
+  const startM = mark.meaning === 'finish' ? path.lengthM / 2 : 0;
+  return findOffsetM(path, mark, { startM, endM: path.lengthM });
+}
+
+function coversMarkOffset({ startM, endM }: OffsetRange, offsetM: number): boolean {
+  return endM > startM && offsetM >= startM - MARK_MARGIN_M && offsetM <= endM + MARK_MARGIN_M;
 }
 
 export interface LineProgress {
   path: MeasuredPath;
-  reachedM: number;
+  reachedRanges: readonly OffsetRange[];
 }
 
 export interface RunnerProgress {
@@ -76,12 +116,11 @@ export function isMarkReached(
   lines: readonly LineProgress[],
   runner: RunnerProgress,
 ): boolean {
-  const distancesAheadM = lines.flatMap(({ path, reachedM }) => {
+  const isReachedByLine = lines.flatMap(({ path, reachedRanges }) => {
     const offsetM = findMarkOffsetM(path, mark);
-    if (offsetM === null) return [];
-    return reachedM > 0 ? offsetM - reachedM : Infinity;
+    return offsetM === null ? [] : reachedRanges.some((range) => coversMarkOffset(range, offsetM));
   });
-  if (distancesAheadM.length > 0) return Math.min(...distancesAheadM) <= MARK_LOOKAHEAD_M;
+  if (isReachedByLine.length > 0) return isReachedByLine.includes(true);
 
   if (mark.meaning === 'finish' && runner.distanceM < MIN_DISTANCE_TO_FINISH_M) return false;
   return runner.points.some((point) => getDistanceM(point, mark) <= ON_LINE_RADIUS_M);
@@ -91,11 +130,10 @@ export function isMarkReached(
 export function isNearFront(lines: readonly LineProgress[], { points }: RunnerProgress): boolean {
   const position = points.at(-1);
   if (!position) return false;
-  const isNearReachedEnd = ({ path, reachedM }: LineProgress) =>
-    findNearestOffsetM(path, position, {
-      radiusM: FRONT_RADIUS_M,
-      minOffsetM: reachedM,
-      maxOffsetM: reachedM,
-    }) !== null;
+  const isNearReachedEnd = ({ path, reachedRanges }: LineProgress) =>
+    reachedRanges.some(
+      ({ endM }) =>
+        findNearestOffsetM(path, position, { radiusM: FRONT_RADIUS_M, minOffsetM: endM, maxOffsetM: endM }) !== null,
+    );
   return lines.length === 0 || lines.some(isNearReachedEnd);
 }

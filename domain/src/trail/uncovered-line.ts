@@ -1,54 +1,72 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../constants';
-import type { Position } from '../geo/position';
-import { findNearestOffsetM, type MeasuredPath, measurePath, slicePath } from './measured-path';
-import { MATCH_WINDOW_M, ON_LINE_RADIUS_M } from './progress';
+import { measurePath, type OffsetRange, samplePath, slicePath } from './measured-path';
+import { extendReachedRanges, INITIAL_RANGES } from './progress';
 import { decodeSegments, encodeSegments } from './segment-codec';
-import { type MapLine, type TrailLine, trailLineSchema } from './trail-line';
+import { type TrailLine, trailLineSchema } from './trail-line';
 
 /** Longer than the delay of a share link. */
 const HISTORY_DURATION_MS = 3 * MINUTE_MS;
+/** About the spacing of a runner's points. */
+const SAMPLE_SPACING_M = 20;
 
-/** `runs/{run}/uncoveredLines/{lineId}`: the server's copy of the part of a line that the pack has reached. */
+const historyEntrySchema = z.object({
+  at: z.number(),
+  /** The end of the range that begins at the line's first point. */
+  reachedM: z.number(),
+  /** The ranges beyond it, which runners reached by shortcuts. */
+  laterRanges: z.array(z.object({ startM: z.number(), endM: z.number() })).default([]),
+});
+type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+/** `runs/{run}/uncoveredLines/{lineId}`: the server's copy of the parts of a line that the pack has reached. */
 export const uncoveredLineSchema = trailLineSchema.extend({
-  /** Recent progress, oldest first. The end of the line is the front runner's position, so a share link delays it. */
-  history: z.array(z.object({ at: z.number(), reachedM: z.number() })),
+  /** Recent progress, oldest first. The end of a range is a runner's position, so a share link delays it. */
+  history: z.array(historyEntrySchema),
 });
 export type UncoveredLine = z.infer<typeof uncoveredLineSchema>;
 
-export const getLineEnd = (line: MapLine): Position | undefined => decodeSegments(line.path).at(-1)?.at(-1);
+const measureLine = (line: TrailLine) => measurePath(decodeSegments(line.path));
 
-/** The reached offset on `path`, the geometry of `line`. After an edit it is found again from the old position. */
-export function getReachedOffsetM(
-  line: TrailLine,
-  path: MeasuredPath,
-  uncovered: UncoveredLine | undefined,
-): number {
-  const reachedM = uncovered?.history.at(-1)?.reachedM ?? 0;
-  const end = uncovered && uncovered.updatedAt !== line.updatedAt && getLineEnd(uncovered);
-  if (!end) return reachedM;
-  return (
-    findNearestOffsetM(path, end, { radiusM: ON_LINE_RADIUS_M, maxOffsetM: reachedM + MATCH_WINDOW_M }) ?? 0
-  );
+function listEntryRanges(entry: HistoryEntry | undefined): readonly OffsetRange[] {
+  return entry ? [{ startM: 0, endM: entry.reachedM }, ...entry.laterRanges] : INITIAL_RANGES;
 }
 
-function sliceLine<T extends MapLine>(line: T, endOffsetM: number): T {
-  return { ...line, path: encodeSegments(slicePath(measurePath(decodeSegments(line.path)), endOffsetM)) };
+function sliceLine(line: TrailLine, ranges: readonly OffsetRange[]): TrailLine {
+  const path = measureLine(line);
+  return { ...line, path: encodeSegments(ranges.flatMap((range) => slicePath(path, range))) };
+}
+
+/** An edit of `line` invalidates the stored offsets, so the uncovered path is then matched to it like a track. */
+export function getReachedRanges(line: TrailLine, uncovered: UncoveredLine | undefined): readonly OffsetRange[] {
+  if (!uncovered || uncovered.updatedAt === line.updatedAt) return listEntryRanges(uncovered?.history.at(-1));
+  const points = samplePath(measureLine(uncovered), SAMPLE_SPACING_M).map((position) => ({ ...position, t: 0 }));
+  return extendReachedRanges(measureLine(line), INITIAL_RANGES, points, 0);
+}
+
+function listValidHistory(line: TrailLine, uncovered: UncoveredLine | undefined): HistoryEntry[] {
+  return uncovered?.updatedAt === line.updatedAt ? uncovered.history : [];
 }
 
 export function buildUncoveredLine(
   line: TrailLine,
   previous: UncoveredLine | undefined,
-  reachedM: number,
+  reachedRanges: readonly OffsetRange[],
   now: number,
 ): UncoveredLine {
-  const entries = [...(previous?.history ?? []), { at: now, reachedM }];
+  const [firstRange, ...laterRanges] = reachedRanges;
+  const entries = [...listValidHistory(line, previous), { at: now, reachedM: firstRange?.endM ?? 0, laterRanges }];
   const history = entries.filter((_, index) => (entries[index + 1]?.at ?? now) > now - HISTORY_DURATION_MS);
-  return { ...sliceLine(line, reachedM), history };
+  return { ...sliceLine(line, reachedRanges), history };
 }
 
-/** The line as it was at `time`, or null if none of it was uncovered then. */
-export function rewindUncoveredLine(line: UncoveredLine, time: number): TrailLine | null {
-  const reachedM = line.history.filter(({ at }) => at <= time).at(-1)?.reachedM ?? 0;
-  return reachedM > 0 ? sliceLine(line, reachedM) : null;
+/** The parts of `line` that were uncovered at `time`, or null if there were none. */
+export function rewindUncoveredLine(
+  line: TrailLine,
+  uncovered: UncoveredLine | undefined,
+  time: number,
+): TrailLine | null {
+  const entries = listValidHistory(line, uncovered).filter(({ at }) => at <= time);
+  const slicedLine = sliceLine(line, listEntryRanges(entries.at(-1)));
+  return slicedLine.path === '' ? null : slicedLine;
 }

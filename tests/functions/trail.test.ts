@@ -1,5 +1,6 @@
 import { requireRun } from '@packhorn/backend/platform/documents';
 import { readVisibleTrail } from '@packhorn/backend/trail/read-visible-trail';
+import { readConcealedHareIds } from '@packhorn/backend/trail/trail-state';
 import { HOUR_MS, MINUTE_MS } from '@packhorn/domain/constants';
 import { removeMarkEndpoint } from '@packhorn/domain/marks/mark';
 import { createPosition, LOOP } from '@packhorn/domain/testing/positions';
@@ -14,6 +15,7 @@ import { decodeSegments } from '@packhorn/domain/trail/segment-codec';
 import { deleteTrailLineEndpoint, getSegmentsLengthM } from '@packhorn/domain/trail/trail-line';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { markLane } from '@/features/marks/mark-lane';
+import { buildRecordedChunks } from '../../dev/seed/recorded-tracks';
 import { buildMark, buildTrailLine } from '../../dev/seed/trail-builders';
 import { admin, factory } from '../support/backend';
 import { callAs, getClient } from '../support/functions';
@@ -38,8 +40,24 @@ const saveMark = (overrides) =>
     buildMark({ userId: hare.id, official: true, at: 1, ...overrides }),
   );
 const setRevealMode = (revealMode) => callAs(hare, setRevealModeEndpoint, { runId: run.id, revealMode });
-const readConcealedHareIds = async () => (await requireRun(admin.db, run.id)).concealedHareIds;
+const readStoredConcealedIds = async () => (await requireRun(admin.db, run.id)).concealedHareIds;
 const readSnapshot = (path) => admin.db.doc(`runs/${run.id}/${path}`).get();
+
+function savePrivateHareChunk() {
+  const [chunk] = buildRecordedChunks({ userId: hare.id, startAt: run.startAt, endAt: run.startAt + 10_000 });
+  return Promise.all([
+    factory.saveDocument(`runs/${run.id}/packMembers`, {
+      id: hare.id,
+      userId: hare.id,
+      hashName: 'Hare',
+      hasTracked: true,
+    }),
+    factory.saveDocument(`runs/${run.id}/privateTrackPoints`, chunk),
+  ]);
+}
+
+const readConcealedIdsFor = (hareIds) =>
+  admin.db.runTransaction((transaction) => readConcealedHareIds(admin.db, run.id, hareIds, transaction));
 
 async function readTrailSummary(until = Date.now()) {
   const { marks, lines } = await readVisibleTrail(admin.db, run, until);
@@ -73,26 +91,45 @@ async function runAlongTrail(user, distanceM) {
 describe('hiding', () => {
   test('hiding the trail conceals its hares', async () => {
     await setRevealMode('afterRun');
-    expect(await readConcealedHareIds()).toEqual([hare.id]);
+    expect(await readStoredConcealedIds()).toEqual([hare.id]);
   });
 
   test('revealing the trail shows its hares again', async () => {
     await setRevealMode('progressive');
     await setRevealMode('now');
-    expect(await readConcealedHareIds()).toEqual([]);
+    expect(await readStoredConcealedIds()).toEqual([]);
   });
 
   test('hares stay concealed while the run is live', async () => {
     await setRevealMode('afterRun');
     await callAs(member, releaseConcealedHaresEndpoint, { runId: run.id });
-    expect(await readConcealedHareIds()).toEqual([hare.id]);
+    expect(await readStoredConcealedIds()).toEqual([hare.id]);
   });
 
   test('hares are released once the run has finished by time alone', async () => {
     await setRevealMode('afterRun');
     await admin.db.doc(`runs/${run.id}`).update({ startAt: Date.now() - 7 * HOUR_MS });
     await callAs(member, releaseConcealedHaresEndpoint, { runId: run.id });
-    expect(await readConcealedHareIds()).toEqual([]);
+    expect(await readStoredConcealedIds()).toEqual([]);
+  });
+
+  test("a hare's track is public by the time the release returns", async () => {
+    await setRevealMode('afterRun');
+    await savePrivateHareChunk();
+    await admin.db.doc(`runs/${run.id}`).update({ finishedAt: Date.now() });
+    await callAs(member, releaseConcealedHaresEndpoint, { runId: run.id });
+    expect((await admin.db.collection(`runs/${run.id}/trackPoints`).get()).size).toBe(1);
+  });
+
+  test('a replaced hare who has tracked stays concealed', async () => {
+    await setRevealMode('afterRun');
+    await savePrivateHareChunk();
+    expect(await readConcealedIdsFor([member.id])).toEqual([member.id, hare.id]);
+  });
+
+  test('a replaced hare who has not tracked is no longer concealed', async () => {
+    await setRevealMode('afterRun');
+    expect(await readConcealedIdsFor([member.id])).toEqual([member.id]);
   });
 
   test('a trail that was hidden offline is hidden before marks queued earlier are stored', async () => {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { buildRun } from '../../../dev/seed/builders';
 import { buildMark } from '../../../dev/seed/trail-builders';
 import { addBuiltInSymbols } from '../symbols/legend';
 import { createPosition } from '../testing/positions';
 import { clusterItems } from './cluster';
-import { isLiveFix, isRepeatedMark } from './dropping';
+import { isLiveFix, isMarkingOpen, isRepeatedMark } from './dropping';
 import { groupMarks } from './mark-groups';
 
 const FALSE_TRAIL = { typeId: 'default-falseTrail', meaning: 'falseTrail' };
@@ -86,4 +87,9 @@ describe('dropping', () => {
   ])('whether a fix that is %s is live', (_name, fix, expected) => {
     expect(isLiveFix(fix, 100_000)).toBe(expected);
   });
+});
+
+test('a former hare who is still concealed cannot mark', () => {
+  const run = buildRun({ kennelId: 'kennel', hareIds: ['hare'], concealedHareIds: ['hare', 'formerHare'] });
+  expect(isMarkingOpen(run, 'formerHare', run.startAt)).toBe(false);
 });

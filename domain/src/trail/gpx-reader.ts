@@ -77,7 +77,11 @@ const hasAttributes = ({ attributes }: TNode) => Object.keys(attributes).length 
 function readSegments(parents: TNode[], pointName: 'trkpt' | 'rtept'): Segments {
   let pointIndex = 0;
   return parents
-    .map((parent) => listChildren(parent, pointName).filter(hasAttributes).map((node) => readPosition(node, pointIndex++)))
+    .map((parent) =>
+      listChildren(parent, pointName)
+        .filter(hasAttributes)
+        .map((node) => readPosition(node, pointIndex++)),
+    )
     .filter((segment) => segment.length > 0);
 }
 

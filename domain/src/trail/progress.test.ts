@@ -6,7 +6,12 @@ import { measurePath, slicePath } from './measured-path';
 import { extendReachedRanges, INITIAL_RANGES, isMarkReached } from './progress';
 import { decodeSegments } from './segment-codec';
 import { getSegmentsLengthM } from './trail-line';
-import { buildUncoveredLine, getReachedRanges, rewindUncoveredLine, uncoveredLineSchema } from './uncovered-line';
+import {
+  buildUncoveredLine,
+  getReachedRanges,
+  rewindUncoveredLine,
+  uncoveredLineSchema,
+} from './uncovered-line';
 
 const RUN_START_AT = 1_000;
 const loop = measurePath([LOOP]);
@@ -36,7 +41,9 @@ describe('extendReachedRanges', () => {
       .array(fc.tuple(jitterM, jitterM), { maxLength: 200, size: 'max' })
       .map((corners) => createPath(...corners));
     fc.assert(
-      fc.property(positions, (standingPositions) => advanceBy(standingPositions).every(([, endM]) => endM <= 61)),
+      fc.property(positions, (standingPositions) =>
+        advanceBy(standingPositions).every(([, endM]) => endM <= 61),
+      ),
     );
   });
 
@@ -91,7 +98,10 @@ describe('extendReachedRanges', () => {
 
 describe('isMarkReached', () => {
   const isReached = (mark, reachedM, position) =>
-    isMarkReached(mark, [{ path: loop, reachedRanges: createRanges([0, reachedM]) }], { points: toPoints([position]), distanceM: reachedM });
+    isMarkReached(mark, [{ path: loop, reachedRanges: createRanges([0, reachedM]) }], {
+      points: toPoints([position]),
+      distanceM: reachedM,
+    });
 
   test.each([
     [400, false],

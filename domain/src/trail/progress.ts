@@ -26,11 +26,18 @@ interface Rejoin extends OffsetRange {
 }
 
 function findOffsetM(path: MeasuredPath, position: Position, { startM, endM }: OffsetRange): number | null {
-  return findNearestOffsetM(path, position, { radiusM: ON_LINE_RADIUS_M, minOffsetM: startM, maxOffsetM: endM });
+  return findNearestOffsetM(path, position, {
+    radiusM: ON_LINE_RADIUS_M,
+    minOffsetM: startM,
+    maxOffsetM: endM,
+  });
 }
 
 function findNextOffsetM(path: MeasuredPath, position: Position, { endM }: OffsetRange): number | null {
-  return findOffsetM(path, position, { startM: endM, endM: endM + Math.min(MATCH_WINDOW_M, path.lengthM / 2) });
+  return findOffsetM(path, position, {
+    startM: endM,
+    endM: endM + Math.min(MATCH_WINDOW_M, path.lengthM / 2),
+  });
 }
 
 /** Sorts `ranges` and joins those that overlap. */
@@ -77,7 +84,8 @@ export function extendReachedRanges(
     ranges = mergeRanges(
       ranges.map((range) => ({ ...range, endM: findNextOffsetM(path, point, range) ?? range.endM })),
     );
-    const canRejoin = point.t >= runStartAt && ranges.every((range) => findOffsetM(path, point, range) === null);
+    const canRejoin =
+      point.t >= runStartAt && ranges.every((range) => findOffsetM(path, point, range) === null);
     rejoin = canRejoin ? advanceRejoin(path, rejoin, point, ranges.at(-1)?.endM ?? 0) : null;
     if (rejoin && isRejoinComplete(rejoin, point)) ranges = mergeRanges([...ranges, rejoin]);
   }
@@ -133,7 +141,11 @@ export function isNearFront(lines: readonly LineProgress[], { points }: RunnerPr
   const isNearReachedEnd = ({ path, reachedRanges }: LineProgress) =>
     reachedRanges.some(
       ({ endM }) =>
-        findNearestOffsetM(path, position, { radiusM: FRONT_RADIUS_M, minOffsetM: endM, maxOffsetM: endM }) !== null,
+        findNearestOffsetM(path, position, {
+          radiusM: FRONT_RADIUS_M,
+          minOffsetM: endM,
+          maxOffsetM: endM,
+        }) !== null,
     );
   return lines.length === 0 || lines.some(isNearReachedEnd);
 }

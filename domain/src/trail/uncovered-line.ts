@@ -38,9 +38,15 @@ function sliceLine(line: TrailLine, ranges: readonly OffsetRange[]): TrailLine {
 }
 
 /** An edit of `line` invalidates the stored offsets, so the uncovered path is then matched to it like a track. */
-export function getReachedRanges(line: TrailLine, uncovered: UncoveredLine | undefined): readonly OffsetRange[] {
+export function getReachedRanges(
+  line: TrailLine,
+  uncovered: UncoveredLine | undefined,
+): readonly OffsetRange[] {
   if (!uncovered || uncovered.updatedAt === line.updatedAt) return listEntryRanges(uncovered?.history.at(-1));
-  const points = samplePath(measureLine(uncovered), SAMPLE_SPACING_M).map((position) => ({ ...position, t: 0 }));
+  const points = samplePath(measureLine(uncovered), SAMPLE_SPACING_M).map((position) => ({
+    ...position,
+    t: 0,
+  }));
   return extendReachedRanges(measureLine(line), INITIAL_RANGES, points, 0);
 }
 
@@ -55,7 +61,10 @@ export function buildUncoveredLine(
   now: number,
 ): UncoveredLine {
   const [firstRange, ...laterRanges] = reachedRanges;
-  const entries = [...listValidHistory(line, previous), { at: now, reachedM: firstRange?.endM ?? 0, laterRanges }];
+  const entries = [
+    ...listValidHistory(line, previous),
+    { at: now, reachedM: firstRange?.endM ?? 0, laterRanges },
+  ];
   const history = entries.filter((_, index) => (entries[index + 1]?.at ?? now) > now - HISTORY_DURATION_MS);
   return { ...sliceLine(line, reachedRanges), history };
 }

@@ -32,29 +32,45 @@ export function listenToDocument<T>(
   );
 }
 
+/** Parses only the documents that `itemsById` lacks, and adds them to it. */
+function parseDocuments<T>(
+  snapshot: QuerySnapshot,
+  { schema }: QuerySpec<T>,
+  itemsById: Map<string, T>,
+): T[] {
+  return snapshot.docs.map((document) => {
+    const item = itemsById.get(document.id) ?? parseSnapshot(document, schema);
+    itemsById.set(document.id, item);
+    return item;
+  });
+}
+
 /** Concatenates the results of several queries, for an `in` filter that has to be split. */
 export function listenToQueries<T>(
   db: Firestore,
   specs: QuerySpec<T>[],
   observer: SnapshotObserver<T[]>,
 ): () => void {
+  const queries = specs.map((spec) => ({ spec, itemsById: new Map<string, T>() }));
   const snapshots = new Map<QuerySpec<T>, QuerySnapshot>();
 
   function notifyWhenComplete(): void {
     if (snapshots.size < specs.length) return;
     const isFromCache = [...snapshots.values()].some((snapshot) => snapshot.metadata.fromCache);
     notifyObserver(observer, isFromCache, () =>
-      specs.flatMap(
-        (spec) => snapshots.get(spec)?.docs.map((snapshot) => parseSnapshot(snapshot, spec.schema)) ?? [],
-      ),
+      queries.flatMap(({ spec, itemsById }) => {
+        const snapshot = snapshots.get(spec);
+        return snapshot ? parseDocuments(snapshot, spec, itemsById) : [];
+      }),
     );
   }
 
-  const stopFunctions = specs.map((spec) =>
+  const stopFunctions = queries.map(({ spec, itemsById }) =>
     onSnapshot(
       buildQuery(db, spec),
       LISTEN_OPTIONS,
       (snapshot) => {
+        snapshot.docChanges().forEach((change) => itemsById.delete(change.doc.id));
         snapshots.set(spec, snapshot);
         notifyWhenComplete();
       },

@@ -1,10 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { createPath, createPosition } from '../../domain/src/testing/positions';
+import { createPath, createPosition, LOOP } from '../../domain/src/testing/positions';
 import { readGpx } from '../../domain/src/trail/gpx-reader';
 import { writeGpx } from '../../domain/src/trail/gpx-writer';
+import { getTrailStatePath } from '../../domain/src/trail/reveal';
+import { saveRecordedTrack } from '../../dev/seed/recorded-tracks';
+import { buildMark, buildTrailLine } from '../../dev/seed/trail-builders';
 import { CHALK_COLOR_VALUES } from '../../frontend/src/features/symbols/chalk-colors';
-import { factory } from '../support/backend';
-import { expect, expectAccessible, setOffline, test } from '../support/devices';
+import { admin, factory } from '../support/backend';
+import { expect, expectAccessible, setOffline, startWalking, test } from '../support/devices';
 
 const GPX = writeGpx(
   'Recce',
@@ -21,6 +24,20 @@ async function createHaredRun() {
   const [hare, hasher] = await Promise.all([factory.createUser(), factory.createMember(kennel.id)]);
   const run = await factory.createRun({ kennelId: kennel.id, startAt: Date.now(), hareIds: [hare.id] });
   return { run, hare, hasher };
+}
+
+/** A run whose trail is `LOOP`, with an official check 60 m along it. */
+async function createHiddenTrail(revealMode) {
+  const { run, hare, hasher } = await createHaredRun();
+  await Promise.all([
+    admin.db.doc(getTrailStatePath(run.id)).set({ revealMode }),
+    factory.saveDocument(`runs/${run.id}/trailLines`, buildTrailLine([LOOP], { userId: hare.id })),
+    factory.saveDocument(
+      `runs/${run.id}/marks`,
+      buildMark({ ...createPosition(60), userId: hare.id, official: true }),
+    ),
+  ]);
+  return { run, hasher };
 }
 
 async function importFile(page, text) {
@@ -88,6 +105,61 @@ test('a trail imported and hidden offline reaches the pack only when the hare re
   await changeRevealMode(hareDevice, 'Shown to the pack now', 'Reveal it all');
   await expect(getDrawnLines(hasherDevice)).toHaveCount(1);
   await expect(getButton(hasherDevice, 'Drink stop, official')).toBeAttached();
+});
+
+test('a tracking hasher uncovers the trail as far as they have run', async ({ openDevice }) => {
+  const { run, hasher } = await createHiddenTrail('progressive');
+  // 40 s at 3 m/s along the first side of the loop.
+  await saveRecordedTrack(admin.db, run.id, {
+    userId: hasher.id,
+    startAt: run.startAt - 40_000,
+    endAt: run.startAt,
+  });
+  const position = createPosition(120);
+  const page = await openDevice({ user: hasher, path: `/run/${run.id}/pack`, position });
+  await expect(getButton(page, 'Drop mark')).toBeVisible();
+  await expect(getDrawnLines(page)).toHaveCount(0);
+
+  startWalking(page, position, { speedMps: 0.001 });
+  await getButton(page, 'Start').click();
+
+  await expect(getButton(page, 'Check, official')).toBeAttached({ timeout: 60_000 });
+  await getButton(page, 'More').click();
+  await expect(page.getByTestId('trail-line')).toContainText('120 m · Uncovered so far');
+});
+
+test('a lost hasher has the hidden trail until they are found', async ({ openDevice }) => {
+  const { run, hasher } = await createHiddenTrail('afterRun');
+  const page = await openDevice({ user: hasher, path: `/run/${run.id}/pack`, position: run.start });
+
+  await getButton(page, "I'm Lost").click();
+  await expect(getDrawnLines(page)).toHaveCount(0);
+  await getButton(page, 'Send alert').click();
+  await expect(getDrawnLines(page)).toHaveCount(1);
+  await expect(getButton(page, 'Check, official')).toBeAttached();
+
+  await getButton(page, "I'm found").click();
+  await expect(getDrawnLines(page)).toHaveCount(0);
+  await expect(getButton(page, 'Check, official')).toHaveCount(0);
+});
+
+test('a trail recorded offline survives a restart and is sent as a line', async ({ openDevice }) => {
+  const { run, hare } = await createHaredRun();
+  const page = await openDevice({ user: hare, path: `/run/${run.id}/trail`, position: run.start });
+  await expect(page.getByText('No line yet')).toBeVisible();
+  await setOffline(page, true);
+  await getButton(page, 'Record').click();
+  const stopWalking = startWalking(page, run.start, { speedMps: 4 });
+  await expect(page.getByTestId('recorded-length')).toHaveText(/^[1-9]/, { timeout: 60_000 });
+  stopWalking();
+
+  await page.reload();
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Save line').click();
+  await setOffline(page, false);
+
+  const countLines = async () => (await admin.db.collection(`runs/${run.id}/trailLines`).get()).size;
+  await expect.poll(countLines).toBe(1);
 });
 
 test('a broken GPX file leaves the trail as it was', async ({ openDevice }) => {

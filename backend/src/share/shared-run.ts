@@ -1,7 +1,7 @@
 import { kennelSchema } from '@packhorn/domain/kennels/kennel';
 import { type Photo, photoSchema } from '@packhorn/domain/photos/photo';
 import type { Recording } from '@packhorn/domain/replay/recording';
-import { buildTimeline, getRunnersAt } from '@packhorn/domain/replay/timeline';
+import { buildTimelineUntil, getRunnersAt } from '@packhorn/domain/replay/timeline';
 import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { getFinishTime } from '@packhorn/domain/runs/run-status';
 import { SHARE_DELAY_MS } from '@packhorn/domain/share/following';
@@ -15,7 +15,7 @@ import { readVisibleTrail } from '../trail/read-visible-trail';
 const ALIAS_LENGTH = 12;
 
 function listSharedRunners(runId: string, recordings: Recording[], cutoffAt: number): SharedRun['runners'] {
-  const timelines = recordings.map((recording) => buildTimeline(recording, cutoffAt));
+  const timelines = recordings.map((recording) => buildTimelineUntil(recording, cutoffAt));
   return getRunnersAt(timelines, cutoffAt).map((runner) => ({
     ...runner,
     id: hash('sha256', `${runId}/${runner.id}`).slice(0, ALIAS_LENGTH),

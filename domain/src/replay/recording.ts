@@ -4,15 +4,16 @@ import { groupBy } from '../collections';
 import { idSchema } from '../ids';
 import type { Run } from '../runs/run';
 import type { PackMember } from '../tracking/pack-member';
-import type { TrackChunk } from '../tracking/track-chunk';
+import { type TrackChunk, trackChunkSchema } from '../tracking/track-chunk';
 
 /** Everything that one runner sent during a run. */
 export const recordingSchema = z.object({
   id: idSchema,
   hashName: z.string(),
   isHare: z.boolean(),
-  /** The `points` of each chunk. */
-  encodedChunks: z.array(z.string()),
+  chunks: z.array(trackChunkSchema.pick({ startAt: true, endAt: true, points: true })),
+  /** As the runner's phone measured it. */
+  distanceM: z.number(),
   /** When the runner last stopped tracking, or null if they never said so. */
   stoppedAt: z.number().nullable(),
 });
@@ -40,7 +41,8 @@ export function buildRecordings(
       id: userId,
       hashName,
       isHare: run.hareIds.includes(userId),
-      encodedChunks: userChunks.map((chunk) => chunk.points),
+      chunks: userChunks.map(({ startAt, endAt, points }) => ({ startAt, endAt, points })),
+      distanceM: lastChunk.distanceM,
       stoppedAt: lastChunk.activity === 'finished' ? lastChunk.endAt : null,
     };
   });

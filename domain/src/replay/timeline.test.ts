@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { encodeTrackPoints } from '../tracking/track-codec';
-import { buildTimeline, getRunnersAt, getTimeRange } from './timeline';
+import { buildTimeline, buildTimelineUntil, getRunnersAt, getTimeRange } from './timeline';
+
+const CHUNK_END_AT = 600_000;
 
 /** Heads north at about 2 m/s. */
 const createPoint = (seconds, lng = 0) => ({
@@ -17,7 +19,8 @@ function createRecording(chunks, stoppedAt = null) {
     hashName: 'Mud Lark',
     isHare: false,
     stoppedAt,
-    encodedChunks: chunks.map((points) => encodeTrackPoints(points)),
+    distanceM: 10 * chunks.flat().length,
+    chunks: chunks.map((points) => ({ startAt: 0, endAt: CHUNK_END_AT, points: encodeTrackPoints(points) })),
   };
 }
 
@@ -57,6 +60,11 @@ test('a single point gives no time range', () => {
   expect(getTimeRange([buildTimeline(createRecording([[createPoint(0)]]))])).toBeNull();
 });
 
+test('a point dated outside its chunk does not extend the time range', () => {
+  const recording = createRecording([[createPoint(0), createPoint(5), { ...createPoint(10), t: 1e12 }]]);
+  expect(getTimeRange([buildTimeline(recording)])).toEqual({ startAt: 0, endAt: 5_000 });
+});
+
 test('a track is in time order and ends at the runner', () => {
   fc.assert(
     fc.property(pointsArbitrary, secondsArbitrary, (points, seconds) => {
@@ -73,8 +81,8 @@ test('a cut timeline does not depend on later points', () => {
     fc.property(pointsArbitrary, secondsArbitrary, (points, seconds) => {
       const until = seconds * 1_000;
       const earlierPoints = points.filter(({ t }) => t <= until);
-      expect(buildTimeline(createRecording([points]), until)).toEqual(
-        buildTimeline(createRecording([earlierPoints])),
+      expect(buildTimelineUntil(createRecording([points]), until)).toEqual(
+        buildTimelineUntil(createRecording([earlierPoints]), until),
       );
     }),
   );

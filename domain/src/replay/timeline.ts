@@ -2,9 +2,10 @@ import simplify from 'simplify-js';
 import { POSITION_STALE_AFTER_MS } from '../constants';
 import { projectPosition } from '../geo/mercator';
 import { interpolatePosition } from '../geo/sphere';
+import { continuesSegment } from '../tracking/odometer';
 import type { Runner } from '../tracking/pack-state';
 import { buildTrack } from '../tracking/track';
-import { decodeTrackPoints } from '../tracking/track-codec';
+import { decodeChunk } from '../tracking/track-chunk';
 import type { TrackPoint } from '../tracking/track-point';
 import type { Recording } from './recording';
 
@@ -13,12 +14,11 @@ const OUTLINE_ZOOM = 15;
 const OUTLINE_TOLERANCE_PX = 1;
 
 /** A recording, decoded for looking up any moment of it. */
-export interface Timeline extends Omit<Recording, 'encodedChunks'> {
+export interface Timeline extends Omit<Recording, 'chunks'> {
   /** In time order. */
   points: TrackPoint[];
   /** The track's segments, simplified for drawing. */
   outline: TrackPoint[][];
-  distanceM: number;
 }
 
 /** A runner at one moment. `distanceM` is that of the whole timeline. */
@@ -33,14 +33,26 @@ function simplifySegment(segment: TrackPoint[]): TrackPoint[] {
   return segment.filter((_point, index) => keptPixels.has(pixels[index]));
 }
 
-/** Points later than `until` are dropped first, so nothing in the result derives from them. */
-export function buildTimeline({ encodedChunks, ...runner }: Recording, until = Infinity): Timeline {
-  const points = encodedChunks
-    .flatMap((encoded) => decodeTrackPoints(encoded))
-    .filter((point) => point.t <= until)
-    .sort((a, b) => a.t - b.t);
-  const { segments, distanceM } = buildTrack(points);
-  return { ...runner, points, outline: segments.map(simplifySegment), distanceM };
+function buildOutline(points: readonly TrackPoint[]): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
+  points.forEach((point, index) => {
+    if (!continuesSegment(points[index - 1] ?? null, point)) segments.push([]);
+    segments.at(-1)?.push(point);
+  });
+  return segments.map(simplifySegment);
+}
+
+const decodeChunks = (chunks: Recording['chunks']) => chunks.flatMap(decodeChunk).sort((a, b) => a.t - b.t);
+
+export function buildTimeline({ chunks, ...runner }: Recording): Timeline {
+  const points = decodeChunks(chunks);
+  return { ...runner, points, outline: buildOutline(points) };
+}
+
+/** Points later than `until` are dropped first, so neither the outline nor the distance derives from them. */
+export function buildTimelineUntil({ chunks, ...runner }: Recording, until: number): Timeline {
+  const points = decodeChunks(chunks).filter((point) => point.t <= until);
+  return { ...runner, points, outline: buildOutline(points), distanceM: buildTrack(points).distanceM };
 }
 
 function countPointsUntil(points: readonly TrackPoint[], time: number): number {

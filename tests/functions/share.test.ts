@@ -11,7 +11,12 @@ import { saveRecordedTrack } from '../../dev/seed/recorded-tracks';
 import { buildMark, buildTrailLine } from '../../dev/seed/trail-builders';
 import { admin, environment, factory } from '../support/backend';
 import { callAs } from '../support/functions';
-import { createLinkToken, createStartedRun, createTrackedMember } from '../support/sharing';
+import {
+  createLinkToken,
+  createStartedRun,
+  createTimedOutRun,
+  createTrackedMember,
+} from '../support/sharing';
 
 const HARE_ID = 'concealedHare';
 
@@ -104,6 +109,19 @@ describe('a share link', () => {
       [0, 1, 9_999, 10_000, 15_000].map((offsetMs) => readSharedRun(token, now + offsetMs)),
     );
     expect(new Set(responses).size).toBe(2);
+  });
+});
+
+describe('after a run with a hidden trail finishes by time alone', () => {
+  test("the first replay has the hare's track", async () => {
+    const run = await createTimedOutRun(HARE_ID);
+    const member = await factory.createMember(run.kennelId);
+    expect(await callAs(member, getRecordingsEndpoint, { runId: run.id })).toMatchObject([{ id: HARE_ID }]);
+  });
+
+  test("the first follower gets the hare's track", async () => {
+    const response = await fetchSharedRun(await createLinkToken(await createTimedOutRun(HARE_ID), 'follow'));
+    expect((await response.json()).runners).toMatchObject([{ isHare: true }]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { getOrCreateLinkToken } from '../../backend/src/share/links';
-import { saveRecordedTrack } from '../../dev/seed/recorded-tracks';
-import { MINUTE_MS } from '../../domain/src/constants';
+import { buildRecordedChunks, saveRecordedTrack } from '../../dev/seed/recorded-tracks';
+import { MINUTE_MS, RUN_MAX_DURATION_MS } from '../../domain/src/constants';
 import { getLinkUrl } from '../../domain/src/share/link';
 import { admin, environment, factory } from './backend';
 
@@ -23,4 +23,15 @@ export const createLinkToken = (run, kind) => getOrCreateLinkToken(admin.db, run
 
 export async function createLinkUrl(run, kind) {
   return getLinkUrl(environment.urls.hosting, kind, await createLinkToken(run, kind));
+}
+
+/** A run that has finished without any write, so its hare's track is still private. */
+export async function createTimedOutRun(hareId) {
+  const startAt = Date.now() - RUN_MAX_DURATION_MS - 10 * MINUTE_MS;
+  const run = await createStartedRun({ startAt, hareIds: [hareId], concealedHareIds: [hareId] });
+  const packMember = { id: hareId, userId: hareId, hashName: 'Flour Power', hasTracked: true };
+  await factory.saveDocument(`runs/${run.id}/packMembers`, packMember);
+  const [chunk] = buildRecordedChunks({ userId: hareId, startAt, endAt: startAt + MINUTE_MS });
+  await factory.saveDocument(`runs/${run.id}/privateTrackPoints`, chunk);
+  return run;
 }

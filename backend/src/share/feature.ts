@@ -8,6 +8,7 @@ import { requirePackAccess, requireRole } from '../platform/authorization';
 import { requireRun } from '../platform/documents';
 import type { BackendFeature } from '../platform/feature';
 import type { BackendContext } from '../platform/services';
+import { releaseConcealedHares } from '../trail/release-hares';
 import { getOrCreateLinkToken } from './links';
 import { readRecordings } from './recordings';
 import { createSharedRunReader, type SharedRunReader } from './shared-run-reader';
@@ -33,9 +34,10 @@ const getLinkToken = createHandler(getLinkTokenEndpoint, async ({ runId, kind },
 });
 
 const getRecordings = createHandler(getRecordingsEndpoint, async ({ runId }, context) => {
-  const run = await requireRun(context.db, runId);
+  const { db, now } = context;
+  const run = await requireRun(db, runId);
   await requirePackAccess(context, run);
-  return readRecordings(context.db, run, context.now);
+  return readRecordings(db, await releaseConcealedHares(db, run, now), now);
 });
 
 function createSharedRunFunction(getContext: () => BackendContext) {

@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@packhorn/domain/constants';
 import type { ChunkReader } from '@packhorn/domain/replay/chunk-reader';
-import { findLinkRefusal } from '@packhorn/domain/share/link';
 import { SHARE_REFRESH_INTERVAL_MS } from '@packhorn/domain/share/following';
 import type { SharedRunResponse } from '@packhorn/domain/share/shared-run';
 import type { Firestore } from 'firebase-admin/firestore';
-import { findLinkedRun } from './links';
+import { openLink } from './links';
 import { createRunChunkReader, readRecordings } from './recordings';
 import { buildSharedRun } from './shared-run';
 
@@ -23,14 +22,12 @@ export function createSharedRunReader(db: Firestore): SharedRunReader {
   const entriesByToken = new Map<string, CacheEntry>();
 
   async function loadResponse(token: string, entry: CacheEntry, now: number): Promise<SharedRunResponse> {
-    const run = await findLinkedRun(db, 'follow', token);
-    if (!run) {
-      // Otherwise requests with made-up tokens would fill the cache.
-      entriesByToken.delete(token);
-      return { status: 'unknown' };
-    }
-    const refusal = findLinkRefusal('follow', run, now);
-    if (refusal) return refusal;
+    const link = await openLink(db, 'follow', token, now);
+    // Otherwise requests with made-up tokens would fill the cache.
+    if (link.status === 'unknown') entriesByToken.delete(token);
+    if (link.status !== 'open') return link;
+
+    const { run } = link;
     entry.readChunks ??= createRunChunkReader(db, run.id);
     return buildSharedRun(db, run, await readRecordings(db, run, now, entry.readChunks), now);
   }

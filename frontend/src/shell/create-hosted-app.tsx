@@ -1,8 +1,9 @@
-import { type ComponentType, lazy, Suspense } from 'react';
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapRendererContext } from '@/components/map/SceneMap';
 import { FollowPage } from '@/features/share/FollowPage';
 import { LinkPendingView, LinkRefusalView } from '@/features/share/LinkRefusalView';
+import { stopPolling, usePolling } from '@/features/share/use-polling';
 import type { MapRenderer } from '@/platform/map-scene';
 import { palette } from '@/theme';
 
@@ -15,12 +16,17 @@ interface HostedServices {
 
 /** Creates the root component of `/follow/{token}` and `/tv/{token}`. */
 export function createHostedApp({ MapRenderer, loadTvPage }: HostedServices): ComponentType {
-  const TvPage = lazy(loadTvPage);
   const [, linkKind, token] = window.location.pathname.split('/');
+
+  /** Unlike `React.lazy`, it retries a failed download. */
+  function TvPageLoader(props: { token: string }) {
+    const { data: tvModule, hasFailed } = usePolling(loadTvPage, stopPolling);
+    return tvModule ? <tvModule.default {...props} /> : <LinkPendingView isDisconnected={hasFailed} />;
+  }
 
   function CurrentPage() {
     if (token && linkKind === 'follow') return <FollowPage token={token} />;
-    if (token && linkKind === 'tv') return <TvPage token={token} />;
+    if (token && linkKind === 'tv') return <TvPageLoader token={token} />;
     return <LinkRefusalView refusal={{ status: 'unknown' }} />;
   }
 
@@ -28,9 +34,7 @@ export function createHostedApp({ MapRenderer, loadTvPage }: HostedServices): Co
     return (
       <MapRendererContext value={MapRenderer}>
         <View role="main" style={styles.page}>
-          <Suspense fallback={<LinkPendingView isDisconnected={false} />}>
-            <CurrentPage />
-          </Suspense>
+          <CurrentPage />
         </View>
       </MapRendererContext>
     );

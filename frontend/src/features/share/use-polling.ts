@@ -9,6 +9,9 @@ export interface Polled<T> {
   hasFailed: boolean;
 }
 
+/** The `getDelayMs` for a `load` that has to succeed only once. */
+export const stopPolling = (): null => null;
+
 /** Calls `load` repeatedly, retrying failures, until `getDelayMs` returns null. Both functions must be stable. */
 export function usePolling<T>(load: () => Promise<T>, getDelayMs: (data: T) => number | null): Polled<T> {
   const [state, setState] = useState<Polled<T>>({ data: undefined, hasFailed: false });

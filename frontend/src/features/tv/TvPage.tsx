@@ -11,13 +11,11 @@ import type { FirebaseClient } from '@/platform/firebase/client';
 import { fetchJson } from '@/platform/network/fetch-json';
 import { LinkPendingView, LinkRefusalView } from '../share/LinkRefusalView';
 import { getBrowserDistanceUnit } from '../share/run-figures';
-import { usePolling } from '../share/use-polling';
+import { stopPolling, usePolling } from '../share/use-polling';
 import { TvView } from './TvView';
 import { useTvClock, useTvDocument } from './use-tv-sources';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
-
-const stopPolling = () => null;
 
 function TvSessionView({ db, session }: { db: Firestore; session: TvSession & { clockOffsetMs: number } }) {
   const { runId, followToken, clockOffsetMs } = session;

@@ -11,5 +11,7 @@ export const localMediaStore = {
     return key;
   },
   url: (key) => getFile(key).uri,
-  delete: async (key) => getFile(key).delete(),
+  async delete(key) {
+    if (getFile(key).exists) getFile(key).delete();
+  },
 };

@@ -120,6 +120,11 @@ describe('a stored photo', () => {
     await expectDeleted();
   });
 
+  test('is deleted by an owner who never received its key', async () => {
+    await deleteImage(member, `${run.id}/${photoId}`);
+    await expectDeleted();
+  });
+
   test("is removed by the kennel's admin", async () => {
     await deleteImage(await factory.createMember(run.kennelId, ['admin']), key);
     await expectDeleted();

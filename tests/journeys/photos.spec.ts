@@ -5,7 +5,7 @@ import { getMediaPath } from '../../domain/src/photos/media-path';
 import { admin, environment, factory } from '../support/backend';
 import { expect, expectAccessible, getPinPosition, setOffline, test } from '../support/devices';
 import { createJpeg, RIO_GPS_TAGS, RIO_POSITION } from '../support/images';
-import { createStartedRun } from '../support/sharing';
+import { createLinkUrl, createStartedRun } from '../support/sharing';
 
 let run, member;
 
@@ -74,6 +74,32 @@ test('a photo posted offline survives a restart and then uploads upright', async
 
   expect((await waitForPhoto()).image).toMatchObject({ width: 300, height: 400 });
   await expect(page.getByText('1 photo waiting to upload')).toBeHidden();
+});
+
+test('a queued photo is deleted without a connection', async ({ openDevice }) => {
+  const page = await openDevice({ user: member, path: `/run/${run.id}/gallery` });
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await setOffline(page, true);
+  await chooseFile(page, 'Add a photo', await createJpeg());
+  await page.getByRole('button', { name: 'Post photo' }).click();
+  await page.getByRole('button', { name: 'Photo, waiting to upload' }).click();
+  await page.getByRole('button', { name: 'Delete photo' }).click();
+  await page.getByTestId('confirmation').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('No photos yet')).toBeVisible();
+});
+
+test("a hare's photo leaves the pack map and the TV's when the trail is hidden", async ({ openDevice }) => {
+  await savePicture(admin.db, run.id, { id: 'scouting', userId: 'hare' });
+  const phone = await openDevice({ user: member, path: `/run/${run.id}/pack` });
+  const tv = await openDevice({
+    path: await createLinkUrl(run, 'tv'),
+    viewport: { width: 1280, height: 720 },
+  });
+  for (const page of [phone, tv]) await expect(page.getByTestId('photo-scouting')).toBeVisible();
+
+  await admin.db.doc(`runs/${run.id}`).update({ hareIds: ['hare'], concealedHareIds: ['hare'] });
+  for (const page of [phone, tv]) await expect(page.getByTestId('photo-scouting')).toBeHidden();
 });
 
 test('a file that is not a picture is refused', async ({ openDevice }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
+import type { Run } from '../runs/run';
 import { UserError } from '../user-error';
 
 export const PHOTO_MAX_BYTES = 15 * 1024 * 1024;
@@ -28,6 +29,11 @@ export const photoSchema = z.object({
   postedAt: z.number(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** A hare may have posted a photo with a position before hiding their trail. */
+export function removeConcealedPosition(photo: Photo, concealedHareIds: Run['concealedHareIds']): Photo {
+  return concealedHareIds.includes(photo.userId) ? { ...photo, lat: null, lng: null } : photo;
+}
 
 export function requireAllowedSize(byteCount: number): void {
   if (byteCount > PHOTO_MAX_BYTES) throw new UserError('That photo is over 15 MB. Choose a smaller one.');

@@ -10,7 +10,7 @@ import { pickerState } from '../../../testing/fakes/expo-image-picker';
 import { localMediaStore } from '../../../testing/local-media-store';
 import { renderSignedIn, setUpOfflineServices, TEST_USER_ID } from '../../../testing/render-app';
 import { GalleryScreen } from './GalleryScreen';
-import { getQueuedImageUri, photoLane } from './photo-lane';
+import { deleteQueuedPhoto, getQueuedImageUri, photoLane } from './photo-lane';
 
 jest.mock('expo-image-picker', () => require('../../../testing/fakes/expo-image-picker'));
 jest.mock('expo-image-manipulator', () => require('../../../testing/fakes/expo-image-manipulator'));
@@ -29,6 +29,7 @@ const getSender = () => getLaneSender(photoLane, TEST_USER_ID);
 
 beforeEach(() => {
   setServices({ ...getServices(), mediaStore: localMediaStore });
+  setDoc.mockReset();
   getSender().discardWhere(() => true);
   disk.set(PICKED_URI, JPEG_BYTES);
   Object.assign(pickerState, { asset: { uri: PICKED_URI, fileSize: JPEG_BYTES.length }, allowsCamera: true });
@@ -87,6 +88,29 @@ test('a successful send deletes the queued image', async () => {
   const photo = await postPhoto('Camera');
   await photoLane.send(getServices().firebase, [photo]);
   expect(getQueuedImageUri(photo)).toBeNull();
+});
+
+test('a photo whose position is refused is posted without it', async () => {
+  const photo = await postPhoto('Camera');
+  setDoc.mockRejectedValueOnce({ code: 'permission-denied' });
+  await photoLane.send(getServices().firebase, [photo]);
+  expect(setDoc.mock.calls.map(([, { lat }]) => lat)).toEqual([1, null]);
+});
+
+test('a photo that is deleted during its upload is not posted', async () => {
+  const photo = await postPhoto('Camera');
+  const put = () => act(async () => deleteQueuedPhoto(photo));
+  setServices({ ...getServices(), mediaStore: { ...localMediaStore, put } });
+  await photoLane.send(getServices().firebase, [photo]);
+  expect(setDoc).not.toHaveBeenCalled();
+});
+
+test('deleting a queued photo deletes the bytes of an interrupted upload', async () => {
+  const photo = await postPhoto('Camera');
+  const key = await localMediaStore.put({ runId: photo.runId, photoId: photo.id, bytes: JPEG_BYTES });
+  await act(async () => deleteQueuedPhoto(photo));
+  await photoLane.send(getServices().firebase, getSender().getSnapshot().pending);
+  expect(disk.has(localMediaStore.url(key))).toBe(false);
 });
 
 test('a caption of 281 characters is refused', async () => {

@@ -83,7 +83,7 @@ function PhotoGrid({ run, photos }: { run: Run; photos: GalleryPhoto[] }) {
 
 /** For a member of the run's pack. */
 export function GalleryScreen({ run }: { run: Run }) {
-  const photos = usePhotos(run.id, true);
+  const photos = usePhotos(run, true);
   const { pickPhoto, isPicking, editor } = usePhotoPicker(run);
   const footer = (
     <View style={styles.buttons}>

@@ -1,4 +1,3 @@
-import type { Photo } from '@packhorn/domain/photos/photo';
 import type { Run } from '@packhorn/domain/runs/run';
 import { useState } from 'react';
 import { askConfirmation } from '@/components/ui/confirm';
@@ -9,25 +8,30 @@ import { getServices } from '@/platform/services';
 import { useUserId } from '@/platform/session';
 import { useHasRole } from '../memberships/use-memberships';
 import { ReportSheet } from '../reports/ReportSheet';
+import { deleteQueuedPhoto } from './photo-lane';
+import type { GalleryPhoto } from './use-photos';
 import { useToastedAction } from './use-toasted-action';
 
 /** Delete for the owner, remove for an admin, and report for everyone but the owner. */
-export function PhotoActions({ run, photo }: { run: Run; photo: Photo }) {
+export function PhotoActions({ run, photo }: { run: Run; photo: GalleryPhoto }) {
   const isOwner = useUserId() === photo.userId;
   const isAdmin = useHasRole(run.kennelId, 'admin');
   const [isReporting, setIsReporting] = useState(false);
   const verb = isOwner ? 'Delete' : 'Remove';
 
   const deletePhoto = useToastedAction(async () => {
-    requireOnline();
+    if (photo.key) requireOnline();
     const isConfirmed = await askConfirmation({
       title: `${verb} this photo?`,
-      message: "It goes for everyone, and can't be brought back.",
+      message: photo.key
+        ? "It goes for everyone, and can't be brought back."
+        : "It won't be uploaded, and can't be brought back.",
       confirmLabel: verb,
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await getServices().mediaStore.delete(photo.key);
+    if (photo.key) await getServices().mediaStore.delete(photo.key);
+    else deleteQueuedPhoto({ ...photo, runId: run.id });
     showToast(isOwner ? 'Photo deleted' : 'Photo removed');
   });
 

@@ -74,7 +74,7 @@ export function PhotoViewer({ run, photos, photoId, onPhotoChange }: Props) {
   return (
     <PhotoModal
       title={`Photo ${index + 1} of ${photos.length}`}
-      action={photo.key && <PhotoActions key={photo.id} run={run} photo={{ ...photo, key: photo.key }} />}
+      action={<PhotoActions key={photo.id} run={run} photo={photo} />}
       footer={footer}
       onClose={() => onPhotoChange(null)}
     >

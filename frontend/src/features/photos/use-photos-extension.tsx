@@ -9,7 +9,7 @@ import { usePhotoPicker } from './use-photo-picker';
 import { usePhotos } from './use-photos';
 
 export function usePhotosExtension({ run, isInPack, fix, closeMenu }: PackContext): PackExtension {
-  const photos = usePhotos(run.id, isInPack).data;
+  const photos = usePhotos(run, isInPack).data;
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const layer = usePhotoLayer(photos, setViewedPhotoId);
   const { pickPhoto, isPicking, editor } = usePhotoPicker(run, fix);

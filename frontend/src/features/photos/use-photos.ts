@@ -1,4 +1,5 @@
-import type { Photo } from '@packhorn/domain/photos/photo';
+import { type Photo, removeConcealedPosition } from '@packhorn/domain/photos/photo';
+import type { Run } from '@packhorn/domain/runs/run';
 import { useMemo } from 'react';
 import type { Remote } from '@/platform/firebase/remote';
 import { useQuery } from '@/platform/firebase/use-live-data';
@@ -17,7 +18,7 @@ export interface GalleryPhoto extends DisplayedPhoto, Omit<Photo, 'key'> {
 function listQueuedPhotos(queue: QueuedPhoto[], runId: string, storedPhotos: Photo[]): GalleryPhoto[] {
   const storedIds = new Set(storedPhotos.map(({ id }) => id));
   return queue
-    .filter((photo) => photo.runId === runId && !storedIds.has(photo.id))
+    .filter((photo) => photo.runId === runId && !photo.isDeleted && !storedIds.has(photo.id))
     .flatMap((photo) => {
       const uri = getQueuedImageUri(photo);
       return uri ? [{ ...photo, key: null, urls: { full: uri, thumbnail: uri } }] : [];
@@ -26,7 +27,7 @@ function listQueuedPhotos(queue: QueuedPhoto[], runId: string, storedPhotos: Pho
 }
 
 /** The run's photos, newest first, with the user's unsent ones and without those of people they have blocked. */
-export function usePhotos(runId: string, isInPack: boolean): Remote<GalleryPhoto[]> {
+export function usePhotos({ id: runId, concealedHareIds }: Run, isInPack: boolean): Remote<GalleryPhoto[]> {
   const stored = useQuery(isInPack ? getPhotosSpec(runId) : null, { cacheKey: `photos-${runId}` });
   const queue = usePendingPayloads(photoLane);
   const blockedUserIds = useUserSettings().data?.blockedUserIds;
@@ -34,9 +35,11 @@ export function usePhotos(runId: string, isInPack: boolean): Remote<GalleryPhoto
   return useMemo(() => {
     const queuedPhotos = listQueuedPhotos(queue, runId, stored.data ?? []);
     if (!stored.data && queuedPhotos.length === 0) return { ...stored, data: undefined };
+    const deletedIds = queue.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
     const uploadedPhotos = (stored.data ?? [])
-      .filter(({ userId }) => !blockedUserIds?.includes(userId))
+      .filter(({ id, userId }) => !deletedIds.includes(id) && !blockedUserIds?.includes(userId))
+      .map((photo) => removeConcealedPosition(photo, concealedHareIds))
       .map((photo) => addPhotoUrls(photo, getServices().mediaStore.url));
     return { ...stored, status: 'ready', data: [...queuedPhotos, ...uploadedPhotos] };
-  }, [stored, queue, runId, blockedUserIds]);
+  }, [stored, queue, runId, blockedUserIds, concealedHareIds]);
 }

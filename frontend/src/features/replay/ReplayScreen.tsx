@@ -21,7 +21,7 @@ export function ReplayScreen({ run }: { run: Run }) {
   }, [run.id]);
   const timelines = useRequest(loadTimelines);
   const trail = useVisibleTrail(run);
-  const photos = usePhotos(run.id, true).data ?? NO_PHOTOS;
+  const photos = usePhotos(run, true).data ?? NO_PHOTOS;
 
   const range = getTimeRange(timelines.data ?? []);
   if (timelines.data && range) {

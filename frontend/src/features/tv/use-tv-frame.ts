@@ -1,4 +1,5 @@
 import { indexById } from '@packhorn/domain/collections';
+import { removeConcealedPosition } from '@packhorn/domain/photos/photo';
 import { buildRecordings } from '@packhorn/domain/replay/recording';
 import { buildTimeline, getRunnersAt, type TrackedRunner } from '@packhorn/domain/replay/timeline';
 import type { Run } from '@packhorn/domain/runs/run';
@@ -87,8 +88,11 @@ export function useTvFrame(source: TvSource): { frame: RunFrame; isConnected: bo
   const members = useTvQueries(db, specs.members);
   const storedPhotos = useTvQueries(db, specs.photos).data ?? NO_ITEMS;
   const photos = useMemo(
-    () => storedPhotos.map((photo) => addPhotoUrls(photo, getMediaUrl)),
-    [storedPhotos, getMediaUrl],
+    () =>
+      storedPhotos.map((photo) =>
+        addPhotoUrls(removeConcealedPosition(photo, run.concealedHareIds), getMediaUrl),
+      ),
+    [storedPhotos, run.concealedHareIds, getMediaUrl],
   );
   const runners = useTvRunners(source, members.data ?? NO_ITEMS);
   const trail = useTvTrail(source, time);

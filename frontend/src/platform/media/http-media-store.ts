@@ -17,6 +17,7 @@ const refusalSchema = z.object({ message: z.string() });
 /** A client of the `media` function, which the Hosting site at `origin` serves. */
 export function createHttpMediaStore(origin: string, auth: Auth): MediaStore {
   async function sendRequest(method: 'PUT' | 'DELETE', path: string, body?: BodyInit): Promise<unknown> {
+    await auth.authStateReady();
     const headers = {
       Authorization: `Bearer ${(await auth.currentUser?.getIdToken()) ?? ''}`,
       'Content-Type': 'application/octet-stream',

@@ -10,6 +10,9 @@ export interface MediaStore {
   /** Resolves to the file's key. Repeating the call returns the same key. */
   put(file: MediaFile): Promise<string>;
   url(key: string, variant: MediaVariant): string;
-  /** Deletes the bytes, and the photo document that refers to them. */
+  /**
+   * Deletes the bytes, if there are any, and the photo document that refers to them.
+   * `{runId}/{photoId}` is accepted as the key of an upload whose `put` never resolved.
+   */
   delete(key: string): Promise<void>;
 }

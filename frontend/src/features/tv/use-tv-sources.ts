@@ -20,7 +20,7 @@ const CHUNK_POLL_INTERVAL_MS = 20 * SECOND_MS;
 const getChunkPollDelayMs = () => CHUNK_POLL_INTERVAL_MS;
 
 function useListener<T>(listen: (observer: SnapshotObserver<T>) => () => void): Remote<T> {
-  const source = useMemo(() => createLiveSource({ listen, cacheEntry: null, onIdle: () => {} }), [listen]);
+  const source = useMemo(() => createLiveSource({ listen, cacheEntry: null }), [listen]);
   return useSyncExternalStore(source.subscribe, source.getState);
 }
 

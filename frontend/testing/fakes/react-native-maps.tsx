@@ -8,8 +8,13 @@ function checkCoordinate(coordinate) {
   if (!isValid) throw new Error(`Invalid coordinate: ${JSON.stringify(coordinate)}`);
 }
 
-/** The imperative calls that reached the native map. `setCoordinates` receives the marker's test id first. */
-export const mapCommands = { animateCamera: jest.fn(), setCamera: jest.fn(), setCoordinates: jest.fn() };
+/** The imperative calls that reached the native map. A marker's commands receive its test id first. */
+export const mapCommands = {
+  animateCamera: jest.fn(),
+  setCamera: jest.fn(),
+  setCoordinates: jest.fn(),
+  redraw: jest.fn(),
+};
 
 export default function MapView({ ref, ...props }) {
   checkCoordinate(props.initialCamera.center);
@@ -41,6 +46,7 @@ export default function MapView({ ref, ...props }) {
 export function Marker({ ref, ...props }) {
   checkCoordinate(props.coordinate);
   useImperativeHandle(ref, () => ({
+    redraw: () => mapCommands.redraw(props.testID),
     setCoordinates(coordinate) {
       checkCoordinate(coordinate);
       mapCommands.setCoordinates(props.testID, coordinate);

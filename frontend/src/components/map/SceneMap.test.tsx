@@ -101,6 +101,13 @@ describe('a gliding marker', () => {
   });
 });
 
+test('a stationary marker is redrawn when only its content changes', () => {
+  renderMap();
+  mapCommands.redraw.mockClear();
+  screen.rerender(createMap({ pin: { appearance: { label: '4 min' } } }));
+  expect(mapCommands.redraw).toHaveBeenCalledWith('test-pin');
+});
+
 test('a marker without a glide moves by its prop', () => {
   renderMap({ pin: { glideDurationMs: 0 } });
   screen.rerender(createMap({ pin: { glideDurationMs: 0, position: NEARBY_POSITION } }));

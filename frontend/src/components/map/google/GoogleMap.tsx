@@ -39,7 +39,8 @@ export function GoogleMap(props: MapRendererProps & GoogleMapSettings) {
   }, [camera, isReady]);
 
   async function reportCamera(): Promise<void> {
-    const nativeCamera = await mapRef.current?.getCamera();
+    // Rejects when the native view is removed before it answers.
+    const nativeCamera = await mapRef.current?.getCamera().catch(() => null);
     if (nativeCamera)
       props.onCameraIdle({ center: toPosition(nativeCamera.center), zoom: nativeCamera.zoom ?? camera.zoom });
   }

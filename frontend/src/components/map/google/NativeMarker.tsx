@@ -19,10 +19,12 @@ export const NativeMarker = memo(function NativeMarker({ pin, onPinPress }: Mark
   if (drawing.appearanceKey !== pin.appearanceKey)
     setDrawing({ appearanceKey: pin.appearanceKey, isSettled: false });
   useEffect(() => {
-    const timer = setTimeout(
-      () => setDrawing({ appearanceKey: pin.appearanceKey, isSettled: true }),
-      REDRAW_WINDOW_MS,
-    );
+    // Android's view tracking skips a marker whose props and size are unchanged.
+    markerRef.current?.redraw();
+    const timer = setTimeout(() => {
+      markerRef.current?.redraw();
+      setDrawing({ appearanceKey: pin.appearanceKey, isSettled: true });
+    }, REDRAW_WINDOW_MS);
     return () => clearTimeout(timer);
   }, [pin.appearanceKey]);
 

@@ -90,8 +90,8 @@ describe('the fan-out', () => {
     saveDocument(`runs/${run.id}/lostAlerts`, buildLostAlert('sender', { raisedAt: 1, ...overrides }));
   const savePackMember = (id, fields) =>
     saveDocument(`runs/${run.id}/packMembers`, { id, userId: id, hashName: id, ...fields });
-  const runTrigger = (now = Date.now()) =>
-    fanOutLostAlert({ db, notifier: { send } }, { runId: run.id, userId: 'sender' }, now);
+  const runTrigger = ({ eventId = createId('event-'), now = Date.now() } = {}) =>
+    fanOutLostAlert({ db, notifier: { send } }, { eventId, runId: run.id, userId: 'sender' }, now);
 
   beforeEach(async () => {
     send = vi.fn();
@@ -141,14 +141,28 @@ describe('the fan-out', () => {
   });
 
   test('sends nothing for a retry on the next day', async () => {
-    await runTrigger(Date.now() + DAY_MS);
+    await runTrigger({ now: Date.now() + DAY_MS });
     expect(send).not.toHaveBeenCalled();
   });
 
   test('sends on the retry after the Notifier failed', async () => {
     send.mockRejectedValueOnce(new Error('unavailable'));
-    await expect(runTrigger()).rejects.toThrow('unavailable');
-    await runTrigger();
+    await expect(runTrigger({ eventId: 'event' })).rejects.toThrow('unavailable');
+    await runTrigger({ eventId: 'event' });
     expect(send).toHaveBeenCalledTimes(2);
+  });
+
+  test('sends on the retry after the Function died holding the claim', async () => {
+    send.mockReturnValueOnce(new Promise(() => {}));
+    void runTrigger({ eventId: 'event' });
+    await expect.poll(() => send.mock.calls).toHaveLength(1);
+    await runTrigger({ eventId: 'event' });
+    expect(send).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not send again for a redelivered event', async () => {
+    await runTrigger({ eventId: 'event' });
+    await runTrigger({ eventId: 'event' });
+    expect(send).toHaveBeenCalledOnce();
   });
 });

@@ -9,6 +9,7 @@ setUpRulesTests();
 const SENT_AT = Date.now();
 const ALERTS = 'runs/run/lostAlerts';
 const MEMBER_ALERT = `${ALERTS}/member`;
+const NO_POSITION = { lat: null, lng: null, fixAt: null };
 
 function buildAlert(userId, overrides = {}) {
   const times = { fixAt: SENT_AT, raisedAt: SENT_AT, at: SENT_AT };
@@ -29,6 +30,11 @@ describe('sending', () => {
   test('a visitor cannot send an alert 11 km from the start', () =>
     assertFails(sendAlert('stranger', getDestination(DEFAULT_POSITION, 90, 11_000))));
 
+  test('a member sends an alert without a position', () => assertSucceeds(sendAlert('member', NO_POSITION)));
+
+  test('a visitor cannot send an alert without a position', () =>
+    assertFails(sendAlert('stranger', NO_POSITION)));
+
   test('a barred user cannot send an alert', () => assertFails(sendAlert('barred')));
 
   test.each(['hare', 'admin', null])("%s cannot send a member's alert", (userId) =>
@@ -38,6 +44,8 @@ describe('sending', () => {
   test.each([
     { userId: 'hare' },
     { lat: 91 },
+    { lat: null },
+    { fixAt: null },
     { at: SENT_AT + HOUR_MS },
     { raisedAt: SENT_AT + 1 },
     { resolved: 'no' },

@@ -6,23 +6,28 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { readDocument, readProfile, readQuery } from '../platform/documents';
 import type { BackendContext } from '../platform/services';
 
-interface AlertPath {
+interface AlertEvent {
+  /** The same for every retry of the event. */
+  eventId: string;
   runId: string;
   userId: string;
 }
 
-/** Server-only: holds the `raisedAt` of the user's last alert that was handed to the Notifier. */
-const getDeliveryReference = (db: Firestore, { runId, userId }: AlertPath) =>
+/** Server-only: the `raisedAt` of the user's last alert, the event that claimed it, and the last event that sent one. */
+const getDeliveryReference = (db: Firestore, { runId, userId }: AlertEvent) =>
   db.doc(`runs/${runId}/lostAlertDeliveries/${userId}`);
 
-/** Returns true for only one of the triggers that see the same open alert. */
-function claimDelivery(db: Firestore, path: AlertPath): Promise<boolean> {
-  const alertReference = db.doc(`runs/${path.runId}/lostAlerts/${path.userId}`);
+/** Returns true for the first event that sees an open alert, and for its retries until it has been sent. */
+function claimDelivery(db: Firestore, event: AlertEvent): Promise<boolean> {
+  const { eventId, runId, userId } = event;
+  const alertReference = db.doc(`runs/${runId}/lostAlerts/${userId}`);
   return db.runTransaction(async (transaction) => {
     const alert = await readDocument(alertReference, lostAlertSchema, transaction);
-    const delivery = await transaction.get(getDeliveryReference(db, path));
-    if (!alert || alert.resolved || delivery.get('raisedAt') === alert.raisedAt) return false;
-    transaction.set(delivery.ref, { userId: alert.userId, raisedAt: alert.raisedAt });
+    const delivery = await transaction.get(getDeliveryReference(db, event));
+    if (!alert || alert.resolved) return false;
+    if (delivery.get('raisedAt') === alert.raisedAt)
+      return delivery.get('claimEventId') === eventId && delivery.get('sentEventId') !== eventId;
+    transaction.set(delivery.ref, { userId, raisedAt: alert.raisedAt, claimEventId: eventId });
     return true;
   });
 }
@@ -46,27 +51,23 @@ async function listRecipientIds(db: Firestore, run: Run, senderId: string): Prom
 
 /**
  * Notifies the hares and trackers once per alert. It reads the current alert instead of the event's copy,
- * because triggers repeat and arrive out of order. Rejects when sending fails, so that the trigger is retried.
+ * because triggers repeat and arrive out of order. A failed or crashed send is repeated by the event's retry.
  */
 export async function fanOutLostAlert(
   { db, notifier }: Pick<BackendContext, 'db' | 'notifier'>,
-  path: AlertPath,
+  event: AlertEvent,
   now: number,
 ): Promise<void> {
   if (!notifier) return;
-  const { runId, userId } = path;
+  const { runId, userId } = event;
   const run = await readDocument(db.doc(`runs/${runId}`), runSchema);
-  if (!run || !acceptsLostAlerts(run, now) || !(await claimDelivery(db, path))) return;
+  if (!run || !acceptsLostAlerts(run, now) || !(await claimDelivery(db, event))) return;
 
-  try {
-    const [recipientIds, profile] = await Promise.all([
-      listRecipientIds(db, run, userId),
-      readProfile(db, userId),
-    ]);
-    const payload = buildLostNotification(runId, userId, profile?.hashName);
-    if (recipientIds.length > 0) await notifier.send(recipientIds, payload);
-  } catch (error) {
-    await getDeliveryReference(db, path).delete();
-    throw error;
-  }
+  const [recipientIds, profile] = await Promise.all([
+    listRecipientIds(db, run, userId),
+    readProfile(db, userId),
+  ]);
+  const payload = buildLostNotification(runId, userId, profile?.hashName);
+  if (recipientIds.length > 0) await notifier.send(recipientIds, payload);
+  await getDeliveryReference(db, event).update({ sentEventId: event.eventId });
 }

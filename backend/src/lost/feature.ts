@@ -29,7 +29,7 @@ export const lostFeature: BackendFeature = {
   createFunctions: (getContext) => ({
     onLostAlertWritten: onDocumentWritten(
       { document: 'runs/{runId}/lostAlerts/{userId}', retry: true },
-      ({ params }) => fanOutLostAlert(getContext(), params, Date.now()),
+      ({ id, params }) => fanOutLostAlert(getContext(), { ...params, eventId: id }, Date.now()),
     ),
   }),
 };

@@ -1,11 +1,16 @@
 match /runs/{runId}/lostAlerts/{userId} {
+  function hasValidFix(data) {
+    return data.fixAt == null
+      ? data.lat == null && data.lng == null
+      : hasPosition(data) && isNumberInRange(data.fixAt, 0, data.at);
+  }
+
   function isOwnAlert(data) {
     return isUser(userId)
       && hasExactFields(data, ['userId', 'lat', 'lng', 'fixAt', 'raisedAt', 'at', 'resolved'])
       && data.userId == userId
-      && hasPosition(data)
       && isPastTimestamp(data.at)
-      && isNumberInRange(data.fixAt, 0, data.at)
+      && hasValidFix(data)
       && isNumberInRange(data.raisedAt, 0, data.at)
       && data.resolved is bool;
   }
@@ -13,6 +18,7 @@ match /runs/{runId}/lostAlerts/{userId} {
   // A visitor who never started tracking can be lost too.
   function isAlertNearStart(run, data) {
     return run.start != null
+      && data.fixAt != null
       && latlng.value(data.lat, data.lng).distance(latlng.value(run.start.lat, run.start.lng)) <= {{PACK_JOIN_RADIUS_M}};
   }
 

@@ -11,11 +11,13 @@ import { getFinishTime, type RunTimes } from '../runs/run-status';
 export const LOST_ALERT_OPEN_AFTER_FINISH_MS = 6 * HOUR_MS;
 
 /** `runs/{run}/lostAlerts/{userId}`: one per person, so sending again moves the pin. */
-export const lostAlertSchema = positionSchema.extend({
+export const lostAlertSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  /** When the position was measured. */
-  fixAt: z.number(),
+  lat: positionSchema.shape.lat.nullable(),
+  lng: positionSchema.shape.lng.nullable(),
+  /** When the position was measured. Null, like `lat` and `lng`, while the sender has no position. */
+  fixAt: z.number().nullable(),
   /** When the alert was first sent. It changes only for a new alert after a resolved one. */
   raisedAt: z.number(),
   /** When the alert was last sent. */
@@ -39,10 +41,14 @@ export function acceptsLostAlerts(run: RunTimes, now: number): boolean {
   );
 }
 
+export function getAlertPosition({ lat, lng, fixAt }: LostAlert): TimedPosition | null {
+  return lat === null || lng === null || fixAt === null ? null : { lat, lng, t: fixAt };
+}
+
 /** Moves `previous` if it is open, and otherwise raises a new alert. */
 export function createLostAlert(
   userId: string,
-  fix: TimedPosition,
+  fix: TimedPosition | null,
   previous: LostAlert | null,
   now: number,
 ): LostAlert {
@@ -51,9 +57,9 @@ export function createLostAlert(
   return {
     id: userId,
     userId,
-    lat: fix.lat,
-    lng: fix.lng,
-    fixAt: Math.min(fix.t, at),
+    lat: fix?.lat ?? null,
+    lng: fix?.lng ?? null,
+    fixAt: fix && Math.min(fix.t, at),
     raisedAt: previous && !previous.resolved ? previous.raisedAt : at,
     at,
     resolved: false,
@@ -88,7 +94,7 @@ export function buildLostNotification(
 ): NotificationPayload {
   return {
     title: formatLostTitle([hashName]),
-    body: 'Open the map to see where they are.',
+    body: 'Open the map to help find them.',
     path: `/run/${runId}/pack?runnerId=${userId}`,
   };
 }

@@ -1,6 +1,6 @@
 import { indexById } from '../collections';
 import type { Position } from '../geo/position';
-import type { LostAlert } from '../lost/lost-alert';
+import { getAlertPosition, type LostAlert } from '../lost/lost-alert';
 import type { Runner } from '../tracking/pack-state';
 import { isStale } from '../tracking/runner-status';
 import { UNKNOWN_HASH_NAME } from '../users/user';
@@ -48,8 +48,8 @@ function getStatus(runner: Runner | null, alert: LostAlert | null, now: number):
 }
 
 function getLatestPosition(runner: Runner | null, alert: LostAlert | null): TimedPosition | null {
-  if (runner && (!alert || runner.position.t > alert.fixAt)) return runner.position;
-  return alert && { lat: alert.lat, lng: alert.lng, t: alert.fixAt };
+  const alertPosition = alert && getAlertPosition(alert);
+  return runner && (!alertPosition || runner.position.t > alertPosition.t) ? runner.position : alertPosition;
 }
 
 /** One entry per person, in no particular order. */

@@ -1,16 +1,23 @@
 import type { Position } from '@packhorn/domain/geo/position';
 import { formatLostTitle } from '@packhorn/domain/lost/lost-alert';
 import { formatDirection, getDirection } from '@packhorn/domain/pack/direction';
-import type { LocatedPackEntry } from '@packhorn/domain/pack/pack-list';
+import type { PackEntry } from '@packhorn/domain/pack/pack-list';
+import type { DistanceUnit } from '@packhorn/domain/text/distance';
 import { openPackTool } from '../pack/pack-routes';
 import { useDistanceUnit } from '../people/use-profiles';
 import { LostBanner } from './LostBanner';
 
 interface Props {
   runId: string;
-  lostEntries: LocatedPackEntry[];
+  lostEntries: PackEntry[];
   ownPosition: Position | null;
-  onSelect: (entry: LocatedPackEntry) => void;
+  onSelect: (entry: PackEntry) => void;
+}
+
+function describePosition({ position }: PackEntry, ownPosition: Position | null, unit: DistanceUnit): string {
+  if (!position) return 'Their phone has no position.';
+  if (!ownPosition) return 'Tap to see where.';
+  return `${formatDirection(getDirection(ownPosition, position), unit)} of you`;
 }
 
 /** Stays on the map for as long as someone else is lost. */
@@ -27,11 +34,7 @@ export function LostNotice({ runId, lostEntries, ownPosition, onSelect }: Props)
   return (
     <LostBanner
       title={title}
-      message={
-        ownPosition
-          ? `${formatDirection(getDirection(ownPosition, entry.position), unit)} of you`
-          : 'Tap to see where.'
-      }
+      message={describePosition(entry, ownPosition, unit)}
       onPress={() => onSelect(entry)}
     />
   );

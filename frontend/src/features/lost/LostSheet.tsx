@@ -2,6 +2,7 @@ import { POSITION_STALE_AFTER_MS } from '@packhorn/domain/constants';
 import type { TimedPosition } from '@packhorn/domain/pack/pack-list';
 import { formatAge } from '@packhorn/domain/time/format';
 import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -20,42 +21,30 @@ interface Props {
   onClose: () => void;
 }
 
-function SendButton({ ownAlert, position, onClose }: Props) {
+function PositionWarning({ position }: Pick<Props, 'position'>) {
+  const now = useNow();
   const isPermissionMissing = useLocationPermission((permission) => permission?.isGranted === false);
   if (isPermissionMissing)
     return (
-      <Button
+      <Banner
         icon="location"
-        label="Allow location to send"
-        onPress={requestLocationPermission}
-        style={styles.sendButton}
+        title="Location is off"
+        message="Allow it so that they can see where you are."
+        action={{ label: 'Allow', onPress: requestLocationPermission }}
       />
     );
+  if (!position) return <Text color="caution">No position yet. Your pin follows once there is one.</Text>;
+  if (now - position.t <= POSITION_STALE_AFTER_MS) return null;
+  return <Text color="caution">{`Your last position is ${formatAge(now - position.t)} old.`}</Text>;
+}
 
+/** The rows at the foot lie over the button that opened the sheet, so a double tap cannot send an alert. */
+export function LostSheet({ runId, ownAlert, position, onClose }: Props) {
   function sendAlert(): void {
-    if (!position) return;
     ownAlert.sendAlert(position);
     playWarningHaptic();
     onClose();
   }
-  const label = ownAlert.openAlert ? 'Move my pin here' : 'Send alert';
-  return (
-    <Button
-      variant="danger"
-      icon="help-buoy"
-      label={position ? label : 'Finding your position'}
-      isPending={!position}
-      onPress={sendAlert}
-      style={styles.sendButton}
-    />
-  );
-}
-
-/** The rows at the foot lie over the button that opened the sheet, so a double tap cannot send an alert. */
-export function LostSheet(props: Props) {
-  const { runId, position, onClose } = props;
-  const now = useNow();
-  const positionAgeMs = position ? now - position.t : 0;
 
   function openTool(tool: PackTool): void {
     onClose();
@@ -66,10 +55,15 @@ export function LostSheet(props: Props) {
       <Text>
         Show the hares and everyone tracking where you are. Hurt or in danger? Call the emergency services.
       </Text>
-      {positionAgeMs > POSITION_STALE_AFTER_MS && (
-        <Text color="caution">{`Your last position is ${formatAge(positionAgeMs)} old.`}</Text>
-      )}
-      <SendButton {...props} />
+      <PositionWarning position={position} />
+      <Button
+        variant="danger"
+        icon="help-buoy"
+        label={ownAlert.openAlert ? 'Move my pin here' : 'Send alert'}
+        disabled={ownAlert.openAlert !== null && !position}
+        onPress={sendAlert}
+        style={styles.sendButton}
+      />
       <Text variant="label" style={styles.label}>
         Find your own way
       </Text>

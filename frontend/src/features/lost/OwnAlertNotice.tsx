@@ -1,3 +1,4 @@
+import { getAlertPosition } from '@packhorn/domain/lost/lost-alert';
 import { router } from 'expo-router';
 import { Banner } from '@/components/ui/Banner';
 import type { OwnLostAlert } from './use-own-lost-alert';
@@ -36,7 +37,11 @@ export function OwnAlertNotice({ ownAlert }: { ownAlert: OwnLostAlert }) {
           testID={TEST_ID}
           icon="help-buoy"
           title="Alert sent"
-          message="Your pin is on the pack's map."
+          message={
+            ownAlert.openAlert && getAlertPosition(ownAlert.openAlert)
+              ? "Your pin is on the pack's map."
+              : "It has no position. Say where you are in the run's chat."
+          }
           action={foundAction}
         />
       );

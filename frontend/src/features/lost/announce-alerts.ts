@@ -6,7 +6,7 @@ import { fetchQuery } from '@/platform/firebase/query-spec';
 import { playWarningHaptic } from '@/platform/haptics';
 import { showLocalNotification } from '@/platform/notifications/local-notifications';
 import { getServices } from '@/platform/services';
-import { claimAnnouncement, getAlertKey } from './lost-alert-log';
+import { claimAnnouncement, getAlertKey, isAnnounced } from './lost-alert-log';
 
 /** Never rejects: an alert without a name is better than none. */
 async function fetchHashName(userId: string): Promise<string | undefined> {
@@ -31,8 +31,10 @@ export async function announceAlerts(
 ): Promise<void> {
   for (const alert of alerts) {
     const key = getAlertKey(runId, alert);
-    if (alert.userId === userId || !claimAnnouncement(userId, key)) continue;
+    if (alert.userId === userId || isAnnounced(userId, key)) continue;
     const payload = buildLostNotification(runId, alert.userId, await fetchHashName(alert.userId));
+    // Claimed after the fetch, so that a kill during it does not lose the announcement.
+    if (!claimAnnouncement(userId, key)) continue;
     if (AppState.currentState !== 'active') {
       await showLocalNotification(key, payload);
     } else {

@@ -59,6 +59,13 @@ test('a new alert from the same person raises another', async () => {
   expect(notificationCenter.delivered).toHaveLength(2);
 });
 
+test('the next poll announces an alert whose name request never finished', async () => {
+  fetchQuery.mockResolvedValueOnce(openAlerts).mockReturnValueOnce(new Promise(() => {}));
+  await Promise.all([emitFixAfter(0), jest.advanceTimersByTimeAsync(15_000)]);
+  await emitFixAfter(30_000);
+  expect(notificationCenter.delivered).toHaveLength(1);
+});
+
 test("the user's own alert raises none", async () => {
   openAlerts = [buildLostAlert(TEST_USER_ID)];
   await emitFixAfter(0);

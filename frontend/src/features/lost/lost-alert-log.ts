@@ -28,11 +28,15 @@ export function setAcknowledgedAlert(userId: string, acknowledged: RunAlert | nu
 export const getAlertKey = (runId: string, alert: LostAlert): string =>
   `${runId}/${alert.userId}/${alert.raisedAt}`;
 
+export function isAnnounced(userId: string, alertKey: string): boolean {
+  return getLostAlertLog(userId).get().announcedKeys.includes(alertKey);
+}
+
 /** Returns true only the first time that it is called with `alertKey`, also across restarts. */
 export function claimAnnouncement(userId: string, alertKey: string): boolean {
+  if (isAnnounced(userId, alertKey)) return false;
   const log = getLostAlertLog(userId);
   const { announcedKeys } = log.get();
-  if (announcedKeys.includes(alertKey)) return false;
   log.set({ ...log.get(), announcedKeys: [...announcedKeys, alertKey].slice(-MAX_ANNOUNCED_KEY_COUNT) });
   return true;
 }

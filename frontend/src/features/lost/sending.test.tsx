@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@packhorn/domain/constants';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { registerFixConsumers } from '@/platform/location/background-location';
 import { getLaneSender } from '@/platform/outbox/outbox';
@@ -112,5 +113,32 @@ describe('on Wi-Fi without internet, an alert', () => {
     await advanceTime(5_000);
     await moveTo(START);
     expect(locationSystem.locationTasks.size).toBe(0);
+  });
+});
+
+describe('without a position, an alert', () => {
+  beforeEach(async () => {
+    screen.unmount();
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await renderAt(<PackScreen run={seedLiveRun()} />, null);
+    await sendAlert();
+  });
+
+  test('is sent, and says that it has none', () => {
+    expect(getNotice()).toHaveTextContent(/Alert sent.*no position/);
+  });
+
+  test('gets the first fix as its position', async () => {
+    await moveTo(START);
+    await advanceTime(0);
+    const [first, second] = writeLostAlert.mock.calls.map(([, , alert]) => alert);
+    expect(second).toMatchObject({ raisedAt: first.raisedAt, ...START });
+  });
+
+  test('does not publish a fix that comes an hour later', async () => {
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await moveTo(START);
+    await advanceTime(0);
+    expect(writeLostAlert).toHaveBeenCalledTimes(1);
   });
 });

@@ -10,6 +10,7 @@ import { getNow } from '@/platform/clock';
 import { reportError } from '@/platform/crash-reports';
 import { useDocument } from '@/platform/firebase/use-live-data';
 import { syncBackgroundLocation } from '@/platform/location/background-location';
+import { useLocationPermission } from '@/platform/location/permission';
 import { getLaneSender, usePendingPayloads } from '@/platform/outbox/outbox';
 import { useUserId } from '@/platform/session';
 import { useStoredValue } from '@/platform/storage/stored-value';
@@ -23,7 +24,7 @@ export interface OwnLostAlert {
   status: OwnAlertStatus;
   /** The unresolved alert, whether or not it has been sent. */
   openAlert: LostAlert | null;
-  sendAlert(fix: TimedPosition): void;
+  sendAlert(fix: TimedPosition | null): void;
   resolveAlert(): void;
   dismissResolution(): void;
 }
@@ -56,7 +57,7 @@ export function useOwnLostAlert(runId: string): OwnLostAlert {
     openAlert,
     sendAlert(fix) {
       sender.enqueue(runId, { runId, alert: createLostAlert(userId, fix, alert, getNow()) });
-      syncBackgroundLocation().catch(reportError);
+      if (useLocationPermission.getState()?.isGranted) syncBackgroundLocation().catch(reportError);
     },
     resolveAlert() {
       if (openAlert) sender.enqueue(runId, { runId, alert: { ...openAlert, resolved: true } });

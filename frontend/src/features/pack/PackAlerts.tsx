@@ -1,4 +1,4 @@
-import type { LocatedPackEntry } from '@packhorn/domain/pack/pack-list';
+import type { PackEntry } from '@packhorn/domain/pack/pack-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { LostNotice } from '../lost/LostNotice';
@@ -10,7 +10,7 @@ interface Props {
   runId: string;
   pack: LivePack;
   selectedRunnerId: string | null;
-  onShowRunner: (entry: LocatedPackEntry) => void;
+  onShowRunner: (entry: PackEntry) => void;
 }
 
 /** Sits above the map instead of over it, so that an alert never hides the pin that it announces. */

@@ -121,7 +121,7 @@ function PackSections({ run, pack }: { run: Run; pack: LivePack }) {
           userId={entry.userId}
           hashName={entry.hashName}
           subtitle={getSubtitle(entry)}
-          isOnMap={entry.position !== null}
+          isOnMap={entry.status !== 'untracked'}
         />
       )}
     />

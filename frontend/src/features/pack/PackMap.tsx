@@ -1,4 +1,5 @@
 import type { Position } from '@packhorn/domain/geo/position';
+import { isLocated } from '@packhorn/domain/pack/pack-list';
 import type { Run } from '@packhorn/domain/runs/run';
 import type { Track } from '@packhorn/domain/tracking/track';
 import { SceneMap } from '@/components/map/SceneMap';
@@ -55,7 +56,8 @@ export function PackMap({
   onSelectRunner,
   ...props
 }: Props) {
-  const { ownUserId, lostEntries } = pack;
+  const { ownUserId } = pack;
+  const lostEntries = pack.lostEntries.filter(isLocated);
   const theme = useStoredValue(storedMapTheme);
   const ownTrack = useRunnerTrack(run.id, ownUserId).data;
 

@@ -119,6 +119,13 @@ describe('the runner sheet', () => {
   );
 });
 
+test('a hare can resolve an alert that has no position', async () => {
+  const alert = buildLostAlert('fay', { lat: null, lng: null, fixAt: null });
+  await renderPack({ hareIds: [TEST_USER_ID], alerts: [alert] });
+  fireEvent.press(screen.getByText('Their phone has no position.'));
+  expect(screen.getByRole('button', { name: 'Mark as found' })).toBeOnTheScreen();
+});
+
 describe('Me mode', () => {
   const nextPosition = getPositionFromStart(0, 30);
 

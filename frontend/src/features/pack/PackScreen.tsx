@@ -1,6 +1,6 @@
 import { acceptsLostAlerts } from '@packhorn/domain/lost/lost-alert';
 import { addNearbyOwnPosition, listOverviewPositions } from '@packhorn/domain/pack/overview';
-import { isLocated, isStillOut, type LocatedPackEntry } from '@packhorn/domain/pack/pack-list';
+import { isStillOut, type PackEntry } from '@packhorn/domain/pack/pack-list';
 import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,13 +43,13 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
 
   const [selectedRunnerId, setSelectedRunnerId] = useState<string | null>(null);
   const findEntry = (userId?: string | null) =>
-    pack.entries.filter(isLocated).find((entry) => entry.userId === userId);
+    pack.entries.find((entry) => entry.userId === userId && entry.status !== 'untracked');
   const selectedEntry = findEntry(selectedRunnerId);
   const selectedTrack = useRunnerTrack(run.id, selectedEntry?.runner?.id ?? null);
 
-  function showRunner({ userId, position }: LocatedPackEntry): void {
+  function showRunner({ userId, position }: PackEntry): void {
     setSelectedRunnerId(userId);
-    packCamera.fitPositions(addNearbyOwnPosition([position], ownPosition));
+    if (position) packCamera.fitPositions(addNearbyOwnPosition([position], ownPosition));
   }
 
   function selectRunner(runnerId: string | null): void {

@@ -1,10 +1,11 @@
 import type { Position } from '@packhorn/domain/geo/position';
-import type { LocatedPackEntry } from '@packhorn/domain/pack/pack-list';
+import { isLocated, type PackEntry } from '@packhorn/domain/pack/pack-list';
 import type { Run } from '@packhorn/domain/runs/run';
 import type { Track } from '@packhorn/domain/tracking/track';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import type { Remote } from '@/platform/firebase/remote';
 import { palette, space } from '@/theme';
 import { ResolveAlertButton } from '../lost/ResolveAlertButton';
@@ -18,7 +19,7 @@ import type { LivePack } from './use-live-pack';
 interface Props {
   run: Run;
   pack: LivePack;
-  entry: LocatedPackEntry;
+  entry: PackEntry;
   track: Remote<Track>;
   onFitPositions: (positions: Position[]) => void;
   onClose: () => void;
@@ -27,7 +28,7 @@ interface Props {
 /** Sits beneath the map instead of over it, so that the runner's track and the map's credit stay in view. */
 export function RunnerSheet({ run, pack, entry, track, onFitPositions, onClose }: Props) {
   const unit = useDistanceUnit();
-  const { userId, hashName, alert } = entry;
+  const { userId, hashName, alert, position } = entry;
   const isOwn = userId === pack.ownUserId;
   const trackPositions = track.data?.segments.flat() ?? [];
 
@@ -43,19 +44,23 @@ export function RunnerSheet({ run, pack, entry, track, onFitPositions, onClose }
         </View>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <RunnerFigures entry={entry} origin={isOwn ? null : pack.ownPosition} now={pack.now} />
+      {isLocated(entry) ? (
+        <RunnerFigures entry={entry} origin={isOwn ? null : pack.ownPosition} now={pack.now} />
+      ) : (
+        <Text>This alert came without a position. Try the chat, or phone.</Text>
+      )}
       <View style={styles.actions}>
-        {entry.runner && (
+        {entry.runner && position && (
           <Button
             variant="secondary"
             label="Whole track"
             isPending={track.status === 'loading'}
             disabled={trackPositions.length === 0}
-            onPress={() => onFitPositions([...trackPositions, entry.position])}
+            onPress={() => onFitPositions([...trackPositions, position])}
             style={styles.fill}
           />
         )}
-        {!isOwn && (
+        {!isOwn && position && (
           <Button
             icon="compass"
             label="Guide me"

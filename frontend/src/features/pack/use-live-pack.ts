@@ -1,10 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@packhorn/domain/constants';
-import {
-  buildPackList,
-  isLocated,
-  type LocatedPackEntry,
-  type PackEntry,
-} from '@packhorn/domain/pack/pack-list';
+import { buildPackList, type PackEntry } from '@packhorn/domain/pack/pack-list';
 import type { Run } from '@packhorn/domain/runs/run';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import type { Runner } from '@packhorn/domain/tracking/pack-state';
@@ -19,6 +14,7 @@ import { useIsOnline } from '@/platform/network/connection';
 import { useUserId } from '@/platform/session';
 import { useIsScreenVisible } from '@/platform/use-is-screen-visible';
 import { useIsSustained } from '@/platform/use-is-sustained';
+import { useLateAlertPosition } from '../lost/use-late-alert-position';
 import { useOpenLostAlerts } from '../lost/use-open-lost-alerts';
 import { type OwnLostAlert, useOwnLostAlert } from '../lost/use-own-lost-alert';
 import { useProfiles } from '../people/use-profiles';
@@ -41,7 +37,7 @@ export interface LivePack {
   entries: PackEntry[];
   /** `entries` without the user. */
   others: PackEntry[];
-  lostEntries: LocatedPackEntry[];
+  lostEntries: PackEntry[];
   frontRunnerId: string | null;
   ownAlert: OwnLostAlert;
   /** True when positions are old because this phone receives nothing, rather than because the runners send nothing. */
@@ -72,11 +68,12 @@ export function useLivePack(run: Run): LivePack {
       entries,
       frontRunnerId: (run.start && findFrontRunner(runners, run.start, now)?.id) ?? null,
       others: entries.filter((entry) => entry.userId !== ownUserId),
-      lostEntries: entries.filter(isLocated).filter((entry) => entry.status === 'lost'),
+      lostEntries: entries.filter((entry) => entry.status === 'lost'),
     };
   }, [runners, storedAlerts, ownAlert.openAlert, members, profiles, run, ownUserId, now]);
 
   const fix = useLiveFix();
+  useLateAlertPosition(ownAlert, fix);
   const ownRunner = runners.find((runner) => runner.id === ownUserId && runner.activity !== 'finished');
   const ownPosition = useRecentFix(fix, now) ?? ownRunner?.position ?? null;
 

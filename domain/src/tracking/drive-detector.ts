@@ -3,21 +3,30 @@ import { getDistanceM } from '../geo/sphere';
 import { type Sample, sampleSchema } from './fix-filter';
 import { getElapsedSeconds, isGap, isReachable, type TrackPoint, trackPointSchema } from './track-point';
 
-/** Covering `distanceM` at more than `speedMps` is a drive. */
-const RUNNER_LIMITS = { speedMps: 7.5, distanceM: 600 };
-const CYCLIST_LIMITS = { speedMps: 12.5, distanceM: 2_000 };
+/**
+ * Covering `distanceM` at more than `speedMps` is a drive.
+ * Below `minMovingSpeedMps` the user counts as waiting, which for a cyclist includes walking.
+ */
+const RUNNER_LIMITS = { speedMps: 7.5, distanceM: 600, minMovingSpeedMps: 1 };
+const CONFIRMED_RUNNER_LIMITS = { ...RUNNER_LIMITS, speedMps: 6.2 };
+const CYCLIST_LIMITS = { speedMps: 12.5, distanceM: 2_000, minMovingSpeedMps: 2 };
+type Limits = typeof RUNNER_LIMITS;
 
 /** The runner's limits apply after this distance, unless enough of it was at cycling speed. */
 const MIN_CLASSIFICATION_DISTANCE_M = 1_500;
+/** After this distance a runner stays a runner, so that slow traffic cannot pass for cycling. */
+const FINAL_CLASSIFICATION_DISTANCE_M = 3_000;
 const MIN_CYCLING_DISTANCE_M = 200;
-const MIN_CYCLING_SPEED_MPS = 5.5;
+const MIN_CYCLING_SPEED_MPS = 5.8;
 /** With a worse accuracy, drift alone can look like speed. */
 const MAX_RELIABLE_ACCURACY_M = 40;
 
 /** Withheld samples are released after moving slowly this long, or after a wait longer than a red light. */
 const RELEASE_AFTER_MOVING_S = 45;
 const RELEASE_AFTER_WAITING_S = 150;
-const MAX_WAITING_SPEED_MPS = 1;
+/** After this fraction of `distanceM`, waiting may be parking: it releases nothing, and a long wait confirms the drive. */
+const PROBABLE_DRIVE_FRACTION = 0.3;
+const PROBABLE_DRIVE_TIMEOUT_S = 900;
 
 export const driveDetectorSchema = z.object({
   lastPoint: trackPointSchema.nullable(),
@@ -63,14 +72,19 @@ function measureStep(lastPoint: TrackPoint | null, { point, speedMps }: Sample):
   return isTravel ? { distanceM, seconds, speedMps: distanceM / seconds, isReliable } : emptyStep;
 }
 
-function getLimits({ slowDistanceM, cyclingDistanceM }: DriveDetector, step: Step) {
+function getLimits({ slowDistanceM, cyclingDistanceM }: DriveDetector, step: Step): Limits {
   const isRunner =
     slowDistanceM >= MIN_CLASSIFICATION_DISTANCE_M && cyclingDistanceM < MIN_CYCLING_DISTANCE_M;
-  return isRunner && step.isReliable ? RUNNER_LIMITS : CYCLIST_LIMITS;
+  if (!isRunner) return CYCLIST_LIMITS;
+  if (!step.isReliable) return { ...RUNNER_LIMITS, speedMps: CYCLIST_LIMITS.speedMps };
+  return slowDistanceM >= FINAL_CLASSIFICATION_DISTANCE_M ? CONFIRMED_RUNNER_LIMITS : RUNNER_LIMITS;
 }
 
 function addSlowStep(detector: DriveDetector, { distanceM, speedMps, isReliable }: Step): DriveDetector {
-  const isCycling = isReliable && speedMps >= MIN_CYCLING_SPEED_MPS;
+  const isCycling =
+    isReliable &&
+    speedMps >= MIN_CYCLING_SPEED_MPS &&
+    detector.slowDistanceM < FINAL_CLASSIFICATION_DISTANCE_M;
   return {
     ...detector,
     slowDistanceM: detector.slowDistanceM + distanceM,
@@ -99,10 +113,17 @@ export function detectDrive(
   }
   if (!suspectedDrive) return { detector: addSlowStep(detector, step), releasedSamples: samples };
 
-  const releaseAfterSeconds =
-    sample.isStanding || step.speedMps < MAX_WAITING_SPEED_MPS
-      ? RELEASE_AFTER_WAITING_S
-      : RELEASE_AFTER_MOVING_S;
+  const isWaiting = sample.isStanding || step.speedMps < limits.minMovingSpeedMps;
+  if (isWaiting && suspectedDrive.fastDistanceM >= PROBABLE_DRIVE_FRACTION * limits.distanceM) {
+    const isDriving =
+      getElapsedSeconds((samples[0] ?? sample).point, sample.point) >= PROBABLE_DRIVE_TIMEOUT_S;
+    return {
+      detector: { ...detector, isDriving, suspectedDrive: { ...suspectedDrive, samples } },
+      releasedSamples: [],
+    };
+  }
+
+  const releaseAfterSeconds = isWaiting ? RELEASE_AFTER_WAITING_S : RELEASE_AFTER_MOVING_S;
   const releaseProgress = suspectedDrive.releaseProgress + step.seconds / releaseAfterSeconds;
   if (releaseProgress >= 1)
     return { detector: { ...detector, suspectedDrive: null }, releasedSamples: samples };

@@ -134,10 +134,13 @@ describe('driving', () => {
   const isDriving = (fixes) =>
     recordFixes(createRecorder('user', 'launch'), fixes, NOW).recorder.driveDetector.isDriving;
   const redLight = { seconds: 60, speedMps: 0 };
+  const parking = { seconds: 1_000, speedMps: 0 };
+  const ride = { seconds: 500, speedMps: 7 };
   const cityBlock = { seconds: 35, speedMps: 10 };
 
   test.each([
     ['a main road', [{ seconds: 600, speedMps: 22 }]],
+    ['slow traffic', [{ seconds: 200, speedMps: 6.8 }, parking]],
     [
       'a town with red lights',
       [cityBlock, redLight, cityBlock, redLight, cityBlock, { seconds: 600, speedMps: 0 }],
@@ -148,6 +151,23 @@ describe('driving', () => {
     expect(getMaxDistanceM(record(fixes).points)).toBeLessThan(5_050);
   });
 
+  test('a short drive after a bike hash is not published by parking and walking indoors', () => {
+    const fixes = generate(
+      ride,
+      redLight,
+      { seconds: 100, speedMps: 14 },
+      { seconds: 60, speedMps: 1.3 },
+      parking,
+    );
+    expect(isDriving(fixes)).toBe(true);
+    expect(getMaxDistanceM(record(fixes).points)).toBeLessThan(3_650);
+  });
+
+  test('a descent followed by a wait is published once the cyclist rides on', () => {
+    const fixes = generate(ride, { seconds: 80, speedMps: 15 }, { seconds: 300, speedMps: 0 }, ride);
+    expectWithin(record(fixes).distanceM, 8_200, 0.02);
+  });
+
   test('a drive during a gap does not publish its destination', () => {
     const fixes = generate(FIVE_KM, { seconds: 600, speedMps: 15 }, { seconds: 600, speedMps: 0 });
     const { points } = record(fixes.filter((_fix, index) => index < 2_000 || index > 2_600));
@@ -155,7 +175,6 @@ describe('driving', () => {
   });
 
   test('a fast descent on a bike hash is published afterwards', () => {
-    const ride = { seconds: 500, speedMps: 7 };
     const { distanceM, segments } = record(generate(ride, { seconds: 80, speedMps: 15 }, ride));
     expect(segments).toHaveLength(1);
     expectWithin(distanceM, 8_200, 0.01);

@@ -40,7 +40,7 @@ function SessionNotice({ run, session }: { run: Run; session: TrackingSession })
       <Banner
         icon="speedometer"
         title="Going fast"
-        message="Your position is held back until you slow down."
+        message="Your position is held back until you carry on at trail pace."
       />
     );
   }

@@ -20,6 +20,8 @@ export interface FixConsumer {
 const consumers: FixConsumer[] = [];
 const listActiveConsumers = () => consumers.filter((consumer) => consumer.isActive());
 
+let isUploading = false;
+
 async function handleFixes(rawFixes: Fix[]): Promise<void> {
   const fixes = rawFixes.map(correctFixTime).sort((a, b) => a.t - b.t);
   for (const consumer of listActiveConsumers()) {
@@ -30,9 +32,14 @@ async function handleFixes(rawFixes: Fix[]): Promise<void> {
       reportError(error);
     }
   }
+  // Android runs each batch as a job and limits an app's concurrent jobs. If every batch waited for a
+  // stalled upload, later fixes would queue behind them.
+  if (isUploading) return;
+  isUploading = true;
   await flushOutboxWithin(UPLOAD_TIMEOUT_MS, () =>
     listActiveConsumers().map((consumer) => consumer.syncInBackground?.()),
   );
+  isUploading = false;
   if (listActiveConsumers().length === 0) await getServices().location.backgroundUpdates.stop();
 }
 

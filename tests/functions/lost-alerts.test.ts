@@ -10,6 +10,7 @@ import { createFactory } from '../../dev/seed/factory';
 import { admin, factory, listNotifications } from '../support/backend';
 import { callAs, getClient } from '../support/functions';
 import { buildLostAlert } from '../support/pack-builders';
+import { buildChunk } from '../support/tracks';
 
 describe('an alert written by the app', () => {
   let run, hare, sender, alert;
@@ -112,6 +113,18 @@ describe('the fan-out', () => {
     ]);
     await runTrigger();
     expect(send.mock.lastCall[0]).toEqual(['hare', 'tracker']);
+  });
+
+  test('skips a tracker who is in, unless they are a hare or have started again', async () => {
+    const saveChunk = (userId, fields) =>
+      saveDocument(`runs/${run.id}/trackPoints`, buildChunk(userId, fields));
+    for (const userId of ['hare', 'restarted', 'stopped']) {
+      await savePackMember(userId, { hasTracked: true });
+      await saveChunk(userId, { startAt: Date.now() - 60_000, activity: 'finished' });
+    }
+    await saveChunk('restarted', { sequence: 1 });
+    await runTrigger();
+    expect(send.mock.lastCall[0]).toEqual(['hare', 'restarted']);
   });
 
   test('sends once for concurrent and repeated triggers', async () => {

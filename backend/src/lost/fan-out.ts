@@ -5,6 +5,7 @@ import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readDocument, readProfile, readQuery } from '../platform/documents';
 import type { BackendContext } from '../platform/services';
+import { listFinishedUserIds } from '../tracking/last-chunk';
 
 interface AlertEvent {
   /** The same for every retry of the event. */
@@ -33,7 +34,8 @@ function claimDelivery(db: Firestore, event: AlertEvent): Promise<boolean> {
 }
 
 async function listRecipientIds(db: Firestore, run: Run, senderId: string): Promise<string[]> {
-  const [trackers, barredMemberships] = await Promise.all([
+  const [finishedUserIds, trackers, barredMemberships] = await Promise.all([
+    listFinishedUserIds(db, run.id),
     readQuery(
       db.doc(`runs/${run.id}`).collection('packMembers').where('hasTracked', '==', true),
       packMemberSchema,
@@ -43,7 +45,10 @@ async function listRecipientIds(db: Firestore, run: Run, senderId: string): Prom
       membershipSchema,
     ),
   ]);
-  const recipientIds = new Set([...run.hareIds, ...trackers.map(({ userId }) => userId)]);
+  const activeTrackerIds = trackers
+    .map(({ userId }) => userId)
+    .filter((userId) => !finishedUserIds.includes(userId));
+  const recipientIds = new Set([...run.hareIds, ...activeTrackerIds]);
   recipientIds.delete(senderId);
   barredMemberships.forEach(({ userId }) => recipientIds.delete(userId));
   return [...recipientIds];

@@ -3,6 +3,7 @@ import { type PackMember, packMemberSchema } from '@packhorn/domain/tracking/pac
 import { type TrackChunk, trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 import { parseDocument, readQuery } from '../platform/documents';
+import { readLastChunk } from './last-chunk';
 
 /** A write commits slightly after its `uploadedAt`. */
 const POLL_OVERLAP_MS = 500;
@@ -61,14 +62,6 @@ export function createChunkSource(db: Firestore, runId: string): PolledChunkSour
       subscription.onChanges({ changedChunks, removedChunks: [] });
     },
 
-    async fetchLastChunk(userId) {
-      const query = runReference
-        .collection('trackPoints')
-        .where('userId', '==', userId)
-        .orderBy('endAt', 'desc')
-        .limit(1);
-      const [chunk] = await readQuery(query, trackChunkSchema);
-      return chunk;
-    },
+    fetchLastChunk: (userId) => readLastChunk(db, runId, userId),
   };
 }

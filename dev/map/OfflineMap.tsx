@@ -120,7 +120,7 @@ export function OfflineMap(props: MapRendererProps) {
           ...getContainerLayout(props.size, props.camera.headingDeg),
           position: 'absolute',
           zIndex: 0,
-          background: colors.water,
+          background: colors.land,
           pointerEvents: props.isInteractive ? 'auto' : 'none',
         }}
       />

@@ -26,13 +26,18 @@ export interface TrailEnds {
   startAt: number;
 }
 
+export function isAtFinish(
+  { start, onInn }: Pick<TrailEnds, 'start' | 'onInn'>,
+  position: Position,
+): boolean {
+  return [start, onInn].some((finish) => finish && getDistanceM(finish, position) <= ARRIVAL_RADIUS_M);
+}
+
 export function updateArrival(arrival: Arrival, { start, onInn, startAt }: TrailEnds, point: Fix): Arrival {
   if (!start) return arrival;
   if (arrival.phase === 'onTrail') {
-    const isAtFinish = [start, onInn].some(
-      (finish) => finish && getDistanceM(finish, point) <= ARRIVAL_RADIUS_M,
-    );
-    return { phase: 'onTrail', arrivedAt: isAtFinish ? (arrival.arrivedAt ?? point.t) : null };
+    const arrivedAt = isAtFinish({ start, onInn }, point) ? (arrival.arrivedAt ?? point.t) : null;
+    return { phase: 'onTrail', arrivedAt };
   }
   const distanceM = getDistanceM(start, point);
   if (distanceM <= ARRIVAL_RADIUS_M) return { phase: 'atStart', arrivedAt: null };

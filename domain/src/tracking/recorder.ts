@@ -116,8 +116,8 @@ export function recordFixes(initial: Recorder, fixes: readonly Fix[], now: numbe
   return { recorder, chunks: [...indexById(chunks).values()], rejections };
 }
 
-/** Marks the last chunk `finished`. Unconfirmed fixes and the samples of a suspected drive are discarded. */
-export function finishRecording(initial: Recorder): RecordingResult {
+/** Marks the last chunk `finished` if `isIn`. Unconfirmed fixes and the samples of a suspected drive are discarded. */
+export function finishRecording(initial: Recorder, { isIn = true } = {}): RecordingResult {
   const rejections = [
     ...initial.filter.screening.candidates.map((): RejectionReason => 'unconfirmed'),
     ...(initial.driveDetector.suspectedDrive?.samples ?? []).map((): RejectionReason => 'driving'),
@@ -129,7 +129,7 @@ export function finishRecording(initial: Recorder): RecordingResult {
     recorder = result.recorder;
     if (result.chunk) chunks.push(result.chunk);
   }
-  if (!recorder.lastChunk) return { recorder, chunks, rejections };
+  if (!recorder.lastChunk || !isIn) return { recorder, chunks, rejections };
 
   const lastChunk: TrackChunk = { ...recorder.lastChunk, activity: 'finished' };
   return {

@@ -10,7 +10,7 @@ export const runnerTelemetrySchema = z.object({
   /** Distance over the whole run, so that a viewer needs no history to show it. */
   distanceM: z.number(),
   batteryPercent: z.number().nullable(),
-  /** `finished` means that the runner has stopped tracking. */
+  /** `finished` means that the runner is in. A track that is cut off out on trail never gets it. */
   activity: z.enum(['moving', 'standing', 'finished']),
 });
 export type RunnerTelemetry = z.infer<typeof runnerTelemetrySchema>;

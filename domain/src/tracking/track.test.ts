@@ -61,11 +61,19 @@ describe('track', () => {
   });
 
   test('truncating keeps the points up to the finish time', () => {
-    expect(decodeChunk(truncateChunk(chunk, 12_000))).toEqual(decodeChunk(chunk).slice(0, 3));
+    expect(decodeChunk(truncateChunk(chunk, 12_000, null))).toEqual(decodeChunk(chunk).slice(0, 3));
+  });
+
+  test('truncating finishes a runner who is at the start', () => {
+    expect(truncateChunk(chunk, 12_000, decodeChunk(chunk)[0]).activity).toBe('finished');
+  });
+
+  test('truncating does not finish a runner who is out on trail', () => {
+    expect(truncateChunk(chunk, 12_000, { lat: 10, lng: 20 }).activity).toBe('moving');
   });
 
   test('truncating drops a chunk that starts after the finish time', () => {
-    expect(truncateChunk(chunk, -1)).toBeNull();
+    expect(truncateChunk(chunk, -1, null)).toBeNull();
   });
 });
 

@@ -1,5 +1,7 @@
 import { groupBy } from '../collections';
+import type { Position } from '../geo/position';
 import { advanceOdometer, continuesSegment, createOdometer } from './odometer';
+import { isAtFinish } from './on-inn';
 import { decodeChunk, type TrackChunk } from './track-chunk';
 import { encodeTrackPoints } from './track-codec';
 import type { TrackPoint } from './track-point';
@@ -40,8 +42,12 @@ export function getTrackedDurationMs({ segments }: Track): number {
   return segments.reduce((total, segment) => total + (segment.at(-1)?.t ?? 0) - (segment[0]?.t ?? 0), 0);
 }
 
-/** Removes the points after `finishTime`. Returns null when no point remains. */
-export function truncateChunk(chunk: TrackChunk, finishTime: number): TrackChunk | null {
+/** Removes the points after `finishTime`, and finishes a runner who was at `start` by then. Returns null when no point remains. */
+export function truncateChunk(
+  chunk: TrackChunk,
+  finishTime: number,
+  start: Position | null,
+): TrackChunk | null {
   if (chunk.endAt <= finishTime) return chunk;
   const points = decodeChunk(chunk);
   const keptPoints = points.filter((point) => point.t <= finishTime);
@@ -53,6 +59,6 @@ export function truncateChunk(chunk: TrackChunk, finishTime: number): TrackChunk
     endAt: lastPoint.t,
     points: encodeTrackPoints(keptPoints),
     distanceM: Math.max(0, Math.round(chunk.distanceM - removedDistanceM)),
-    activity: 'finished',
+    activity: isAtFinish({ start, onInn: null }, lastPoint) ? 'finished' : chunk.activity,
   };
 }

@@ -88,7 +88,7 @@ function PackSections({ run, pack }: { run: Run; pack: LivePack }) {
       <View style={styles.tiles}>
         <StatTile
           testID="still-out-count"
-          label="Still out"
+          label={pack.isRunFinished ? 'Out at the end' : 'Still out'}
           value={String(entries.filter(isStillOut).length)}
         />
         <StatTile label="In" value={String(entries.filter(({ status }) => status === 'in').length)} />

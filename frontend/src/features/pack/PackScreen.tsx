@@ -64,7 +64,7 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
   const stillOutButton = pack.runners.length > 0 && (
     <Button
       variant="link"
-      label={`${pack.entries.filter(isStillOut).length} still out`}
+      label={`${pack.entries.filter(isStillOut).length} ${pack.isRunFinished ? 'out at the end' : 'still out'}`}
       onPress={() => openPackTool('pack-list', run.id)}
     />
   );
@@ -115,7 +115,12 @@ export function PackScreen({ run, requestedRunnerId }: Props) {
       ) : (
         <PackToolbar run={run} onOpenMenu={() => setOpenSheet('menu')} />
       )}
-      {openSheet === 'menu' && <PackMenu onClose={closeSheet}>{extensions.menuRows}</PackMenu>}
+      {openSheet === 'menu' && (
+        <PackMenu onClose={closeSheet}>
+          {extensions.menuRows}
+          {extensions.destructiveMenuRows}
+        </PackMenu>
+      )}
       {openSheet === 'lost' && (
         <LostSheet runId={run.id} ownAlert={pack.ownAlert} position={ownPosition} onClose={closeSheet} />
       )}

@@ -24,6 +24,8 @@ export interface PackExtension {
   notices?: ReactNode;
   /** Rows of the menu sheet. */
   menuRows?: ReactNode;
+  /** Rows that delete something, placed last. */
+  destructiveMenuRows?: ReactNode;
   /** The feature's own sheets. */
   overlay?: ReactNode;
   /** Takes every press on the map for as long as it is set. */

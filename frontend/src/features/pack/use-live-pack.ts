@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@packhorn/domain/constants';
 import { buildPackList, type PackEntry } from '@packhorn/domain/pack/pack-list';
 import type { Run } from '@packhorn/domain/runs/run';
+import { getRunStatus } from '@packhorn/domain/runs/run-status';
 import { packMemberSchema } from '@packhorn/domain/tracking/pack-member';
 import type { Runner } from '@packhorn/domain/tracking/pack-state';
 import { findFrontRunner } from '@packhorn/domain/tracking/runner-status';
@@ -29,6 +30,8 @@ export interface LivePack {
   now: number;
   ownUserId: string;
   isInPack: boolean;
+  /** Nobody tracks after the finish, so the count of those still out no longer changes. */
+  isRunFinished: boolean;
   fix: Fix | null;
   /** The live fix or, until there is one, a recent fix or the last point of the user's unfinished track. */
   ownPosition: Fix | null;
@@ -83,5 +86,18 @@ export function useLivePack(run: Run): LivePack {
     UNCONFIRMED_TIMEOUT_MS,
   );
   const isSignalLost = !isOnline || (isUnconfirmed && remote.status !== 'error');
-  return { now, ownUserId, isInPack, fix, ownPosition, remote, runners, ...lists, ownAlert, isSignalLost };
+  const isRunFinished = getRunStatus(run, now) === 'finished';
+  return {
+    now,
+    ownUserId,
+    isInPack,
+    isRunFinished,
+    fix,
+    ownPosition,
+    remote,
+    runners,
+    ...lists,
+    ownAlert,
+    isSignalLost,
+  };
 }

@@ -13,15 +13,15 @@ export function usePackExtensions(context: PackContext) {
     usePhotosExtension(context),
     useShareExtension(context),
   ];
-  const collectNodes = (slot: 'control' | 'notices' | 'menuRows' | 'overlay') =>
+  const collectNodes = (slot: 'control' | 'notices' | 'menuRows' | 'destructiveMenuRows' | 'overlay') =>
     extensions.map((extension, index) => <Fragment key={index}>{extension[slot]}</Fragment>);
 
   return {
     layers: extensions.flatMap((extension) => extension.layers ?? []),
     controls: collectNodes('control'),
     notices: collectNodes('notices'),
-    // Reversed, so that tracking's destructive row comes last.
-    menuRows: collectNodes('menuRows').reverse(),
+    menuRows: collectNodes('menuRows'),
+    destructiveMenuRows: collectNodes('destructiveMenuRows'),
     overlays: collectNodes('overlay'),
     onMapPress: extensions.find((extension) => extension.onMapPress)?.onMapPress,
   };

@@ -19,7 +19,8 @@ import { useOwnChunks } from './own-chunks';
 import { describeAutoStart } from './tracking-texts';
 import { useAutoStartStatus } from './use-auto-start-status';
 
-function AutoStartRow({ run, fix }: PackContext) {
+export function AutoStartRow({ run, fix }: PackContext) {
+  const now = useNow();
   const setting = getAutoStartSetting(useUserId());
   const isEnabled = useStoredValue(setting);
   const subtitle = describeAutoStart(useAutoStartStatus(run, fix), useDistanceUnit());
@@ -29,6 +30,7 @@ function AutoStartRow({ run, fix }: PackContext) {
     if (shouldEnable && (await requestLocationPermission())) await requestOptionalPermissions();
   }
 
+  if (!acceptsRsvps(run, now)) return null;
   return (
     <SwitchRow
       title="Auto-start"
@@ -39,7 +41,7 @@ function AutoStartRow({ run, fix }: PackContext) {
   );
 }
 
-function DeleteTrackRow({ run, closeMenu }: PackContext) {
+export function DeleteTrackRow({ run, closeMenu }: PackContext) {
   const userId = useUserId();
   const hasTrack = useOwnChunks(run.id, userId).length > 0;
   const deletion = useAction(async () => {
@@ -69,16 +71,6 @@ function DeleteTrackRow({ run, closeMenu }: PackContext) {
         onPress={confirmDeletion}
       />
       <ErrorText message={deletion.errorMessage} />
-    </>
-  );
-}
-
-export function TrackingMenuRows(context: PackContext) {
-  const now = useNow();
-  return (
-    <>
-      {acceptsRsvps(context.run, now) && <AutoStartRow {...context} />}
-      <DeleteTrackRow {...context} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { isAtFinish } from '@packhorn/domain/tracking/on-inn';
 import { finishRecording } from '@packhorn/domain/tracking/recorder';
 import { showToast } from '@/components/ui/toast';
 import { reportError } from '@/platform/crash-reports';
@@ -36,8 +37,15 @@ export function announceTrackingChange(runId: string, title: string, body: strin
   showLocalNotification('tracking', { title, body, path: `/run/${runId}/pack` }).catch(reportError);
 }
 
+/** A runner whose tracking is cut off away from the finish must still count as out. */
+function isRunnerIn({ run, onInn, recorder }: TrackingSession, stopReason: StopReason): boolean {
+  if (stopReason !== 'runEnded' && stopReason !== 'interrupted') return true;
+  const { lastPoint } = recorder.odometer;
+  return lastPoint !== null && isAtFinish({ start: run.start, onInn }, lastPoint);
+}
+
 export function endSession(session: TrackingSession, stopReason: StopReason): void {
-  const { recorder, chunks } = finishRecording(session.recorder);
+  const { recorder, chunks } = finishRecording(session.recorder, { isIn: isRunnerIn(session, stopReason) });
   commitSession({ ...session, recorder, unqueuedChunks: [...session.unqueuedChunks, ...chunks], stopReason });
   if (stopReason !== 'user')
     announceTrackingChange(session.run.id, 'Tracking stopped', STOP_MESSAGES[stopReason]);

@@ -32,7 +32,6 @@ function createPackCacheEntry(runId: string, userId: string): CacheEntry<NamedRu
 function createPackLiveSource(runId: string, userId: string): LiveSource<NamedRunners> {
   const source: LiveSource<NamedRunners> = createLiveSource({
     cacheEntry: createPackCacheEntry(runId, userId),
-    onIdle: () => {},
     listen: (observer) =>
       listenToPack({
         db: getServices().firebase.db,

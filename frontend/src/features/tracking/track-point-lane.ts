@@ -36,13 +36,15 @@ async function uploadChunksUntilFinish(db: Firestore, runId: string, chunks: Tra
     await uploadChunks(db, runId, chunks);
   } catch (error) {
     if (!isDenied(error)) throw error;
-    const run = await getDocFromServer(doc(db, 'runs', runId));
-    const finishTime = run.exists() ? getFinishTime(parseSnapshot(run, runSchema)) : Infinity;
+    const snapshot = await getDocFromServer(doc(db, 'runs', runId));
+    if (!snapshot.exists()) throw error;
+    const run = parseSnapshot(snapshot, runSchema);
+    const finishTime = getFinishTime(run);
     if (chunks.every((chunk) => chunk.endAt <= finishTime)) throw error;
     await uploadChunks(
       db,
       runId,
-      chunks.flatMap((chunk) => truncateChunk(chunk, finishTime) ?? []),
+      chunks.flatMap((chunk) => truncateChunk(chunk, finishTime, run.start) ?? []),
     );
   }
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { PackContext, PackExtension } from '../pack/pack-extension';
 import { useVisibleTrail } from '../trail/use-visible-trail';
 import { setOnInn } from './tracking-session';
-import { TrackingMenuRows } from './TrackingMenuRows';
+import { AutoStartRow, DeleteTrackRow } from './TrackingMenuRows';
 import { TrackingNotice } from './TrackingNotice';
 import { usePlannedRun } from './use-auto-start-plan';
 import { useTrackedRunId } from './use-tracked-run-id';
@@ -20,5 +20,9 @@ function useOnInnMark(run: Run): void {
 export function useTrackingExtension(context: PackContext): PackExtension {
   useOnInnMark(context.run);
   usePlannedRun(context.run);
-  return { notices: <TrackingNotice {...context} />, menuRows: <TrackingMenuRows {...context} /> };
+  return {
+    notices: <TrackingNotice {...context} />,
+    menuRows: <AutoStartRow {...context} />,
+    destructiveMenuRows: <DeleteTrackRow {...context} />,
+  };
 }

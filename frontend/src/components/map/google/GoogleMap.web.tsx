@@ -6,7 +6,8 @@ import {
   useApiLoadingStatus,
   useMap,
 } from '@vis.gl/react-google-maps';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { CameraPosition, MapRendererProps } from '@/platform/map-scene';
 import { createZoomGestureHandlers } from '../zoom-gestures';
@@ -20,10 +21,13 @@ declare global {
   }
 }
 
+/** Shared, because the API reports a refusal once for all the maps of a page. */
+const useIsKeyRefused = create<boolean>(() => false);
+
 function useHasMapFailed(): boolean {
-  const [isKeyRefused, setIsKeyRefused] = useState(false);
+  const isKeyRefused = useIsKeyRefused();
   useEffect(() => {
-    window.gm_authFailure = () => setIsKeyRefused(true);
+    window.gm_authFailure = () => useIsKeyRefused.setState(true, true);
   }, []);
   const status = useApiLoadingStatus();
   return isKeyRefused || status === APILoadingStatus.FAILED || status === APILoadingStatus.AUTH_FAILURE;

@@ -25,6 +25,7 @@ jest.mock('firebase/firestore', () => ({
   enableNetwork: async () => {},
   disableNetwork: async () => {},
   getDocFromServer: async () => ({ id: mockServer.run.id, exists: () => true, data: () => mockServer.run }),
+  serverTimestamp: () => Date.now(),
   writeBatch() {
     const writes = [];
     return { set: (...write) => writes.push(write), commit: async () => mockCommit(writes) };

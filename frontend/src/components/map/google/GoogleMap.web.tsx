@@ -7,9 +7,11 @@ import {
   useMap,
 } from '@vis.gl/react-google-maps';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { CameraPosition, MapRendererProps } from '@/platform/map-scene';
+import { palette } from '@/theme';
 import { createZoomGestureHandlers } from '../zoom-gestures';
 import type { GoogleMapSettings } from './map-settings';
 import { WebCircle, WebLine, WebMarker } from './web-overlays';
@@ -52,11 +54,13 @@ function LoadedMap(props: MapRendererProps & GoogleMapSettings) {
 
   if (hasFailed) {
     return (
-      <EmptyState
-        icon="map"
-        title="The map didn't load"
-        message="Google Maps can't be reached, or it refused this site's key."
-      />
+      <View style={[props.size, { backgroundColor: palette.card }]}>
+        <EmptyState
+          icon="map"
+          title="The map didn't load"
+          message="Google Maps can't be reached, or it refused this site's key."
+        />
+      </View>
     );
   }
   return (

@@ -136,3 +136,10 @@ test('undoing a check-in asks through the system alert', async () => {
   pressButton('Undo check-in');
   expect(await screen.findByRole('button', { name: 'Check in Ann' })).toBeOnTheScreen();
 });
+
+test('a kennel that charges in kronor is told that cards take pounds, even offline', async () => {
+  await renderCheckIn({ currency: 'SEK' });
+  pressButton('Check in Ann');
+  pressButton('Payments of Ann');
+  expect(screen.getByText('Cards work only for kennels that charge in pounds.')).toBeOnTheScreen();
+});

@@ -41,5 +41,5 @@ export function SyncBanner({ runId, roster }: { runId: string; roster: Roster })
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  banners: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
 });

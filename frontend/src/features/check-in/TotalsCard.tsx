@@ -1,5 +1,6 @@
 import { countCheckedIn, type Ledger } from '@packhorn/domain/check-in/ledger';
 import { formatMoney } from '@packhorn/domain/money/currency';
+import { CARD_CURRENCY } from '@packhorn/domain/payments/card-payment';
 import { sumPaid } from '@packhorn/domain/payments/charge';
 import { formatRunTitle, type Run } from '@packhorn/domain/runs/run';
 import { StyleSheet, View } from 'react-native';
@@ -31,11 +32,13 @@ export function TotalsCard({ run, ledger }: { run: Run; ledger: Ledger }) {
           label="Cash"
           value={formatMoney(sumPaid(ledger.charges, 'cash'), run.currency)}
         />
-        <Total
-          testID="card-total"
-          label="Card"
-          value={formatMoney(sumPaid(ledger.charges, 'card'), run.currency)}
-        />
+        {run.currency === CARD_CURRENCY && (
+          <Total
+            testID="card-total"
+            label="Card"
+            value={formatMoney(sumPaid(ledger.charges, 'card'), run.currency)}
+          />
+        )}
       </View>
     </Card>
   );

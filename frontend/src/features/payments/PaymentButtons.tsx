@@ -1,5 +1,9 @@
 import { formatMoney } from '@packhorn/domain/money/currency';
-import { CARDS_UNAVAILABLE_MESSAGE, findCardRefusal } from '@packhorn/domain/payments/card-payment';
+import {
+  CARD_CURRENCY,
+  CARDS_UNAVAILABLE_MESSAGE,
+  findCardRefusal,
+} from '@packhorn/domain/payments/card-payment';
 import type { Payer } from '@packhorn/domain/payments/charge';
 import type { Run } from '@packhorn/domain/runs/run';
 import { randomUUID } from 'expo-crypto';
@@ -28,6 +32,7 @@ interface Props {
 function useCardRefusal(cart: Cart, currency: string): string | null {
   const isOnline = useIsOnline();
   const { hasPayments } = useOfficerServices();
+  if (currency !== CARD_CURRENCY) return findCardRefusal(cart.totalMinor, currency);
   if (!hasPayments) return CARDS_UNAVAILABLE_MESSAGE;
   if (!isOnline) return 'Cards need a signal. Cash works without one.';
   if (!cart.isPayable) return null;

@@ -3,6 +3,7 @@ import { syncCheckInsEndpoint } from '@packhorn/domain/check-in/operations';
 import {
   createRunEndpoint,
   deleteRunEndpoint,
+  getTimeZoneEndpoint,
   setRunCancelledEndpoint,
   updateRunEndpoint,
 } from '@packhorn/domain/officers/run-editor';
@@ -136,4 +137,12 @@ test('deleting a run deletes its dependent documents', async () => {
     [`runs/${run.id}`, `rsvps/${rsvp.id}`, ...dependentPaths].map(readFields),
   );
   expect(documents.filter(Boolean)).toEqual([]);
+});
+
+test("getTimeZone returns a position's time zone to any signed-in user", async () => {
+  expect(await callAs(await factory.createUser(), getTimeZoneEndpoint, AUCKLAND)).toBe('Pacific/Auckland');
+});
+
+test('getTimeZone refuses a signed-out caller', async () => {
+  await expect(callAs(null, getTimeZoneEndpoint, AUCKLAND)).rejects.toThrow('Sign in');
 });

@@ -14,6 +14,7 @@ test('an admin creates a run with the next number, a start and a hare', async ({
   await clickButton(page, 'Pick on the map');
   await page.getByTestId('start-picker-map').click();
   await clickButton(page, 'Start here');
+  await expect(page.getByText(/^Stockholm time.*follows the pin/)).toBeVisible();
   await getTextField(page, 'Meeting place').fill('The Bandstand');
   await clickButton(page, 'Add a hare');
   await page.getByText(member.hashName).click();

@@ -1,6 +1,7 @@
 import {
   createRunEndpoint,
   deleteRunEndpoint,
+  getTimeZoneEndpoint,
   setRunCancelledEndpoint,
   updateRunEndpoint,
 } from '@packhorn/domain/officers/run-editor';
@@ -9,6 +10,7 @@ import { requireManagedRun } from '../officers/require-managed-run';
 import { changeRun, createRun, updateRun } from '../officers/save-run';
 import { createHandler } from '../platform/api';
 import type { BackendFeature } from '../platform/feature';
+import { findTimeZone } from '../platform/time-zone';
 
 export const runsFeature: BackendFeature = {
   handlers: [
@@ -32,5 +34,6 @@ export const runsFeature: BackendFeature = {
       await deleteRun(context, runId);
       return null;
     }),
+    createHandler(getTimeZoneEndpoint, async (position) => findTimeZone(position)),
   ],
 };

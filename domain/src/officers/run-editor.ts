@@ -19,6 +19,8 @@ const RUN_NUMBER_MESSAGE = 'Enter a whole number above zero, or leave it empty.'
 const createTextSchema = (maxLength: number) =>
   z.string().trim().max(maxLength, `Keep it to ${maxLength} characters.`);
 
+export const runDateSchema = z.iso.date('Pick a date.').regex(/^(19|20)/, 'Pick a year from 1900 to 2099.');
+
 /** `date` and `time` are the wall clock at the start; the server supplies the time zone. */
 const runDetailsSchema = z.object({
   title: createTextSchema(TITLE_MAX_LENGTH).min(1, 'Give the run a title.'),
@@ -27,7 +29,7 @@ const runDetailsSchema = z.object({
     .min(1, RUN_NUMBER_MESSAGE)
     .max(MAX_RUN_NUMBER, 'That number is too big.')
     .nullable(),
-  date: z.iso.date('Pick a date.').regex(/^(19|20)/, 'Pick a year from 1900 to 2099.'),
+  date: runDateSchema,
   time: z.iso.time({ precision: -1, error: 'Pick a time.' }),
   start: positionSchema.nullable(),
   startName: createTextSchema(START_NAME_MAX_LENGTH),
@@ -75,6 +77,12 @@ export const deleteRunEndpoint = {
   name: 'deleteRun',
   input: z.object({ runId: idSchema }),
   output: z.null(),
+} satisfies Endpoint;
+
+export const getTimeZoneEndpoint = {
+  name: 'getTimeZone',
+  input: positionSchema,
+  output: z.string(),
 } satisfies Endpoint;
 
 interface RunLocation {

@@ -10,7 +10,6 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useAction } from '@/platform/use-action';
 import { space } from '@/theme';
@@ -18,6 +17,7 @@ import { EditorScreen } from './EditorScreen';
 import { HaresField } from './HaresField';
 import { RunRemovalButtons } from './RunRemovalButtons';
 import { StartField } from './StartField';
+import { TimeZoneCaption } from './TimeZoneCaption';
 
 const WALL_CLOCK_FIELDS = [
   { mode: 'date', label: 'Date', flex: 6 },
@@ -40,7 +40,7 @@ export function RunEditor({ kennel, run, initialValues, onSave, onSaved }: Props
     resolver: zodResolver(createRunFormSchema(currency)),
     defaultValues: initialValues,
   });
-  const hasStart = useWatch({ control, name: 'start' }) !== null;
+  const [start, date, time] = useWatch({ control, name: ['start', 'date', 'time'] });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const save = useAction(
     handleSubmit(async (details) => {
@@ -92,13 +92,13 @@ export function RunEditor({ kennel, run, initialValues, onSave, onSaved }: Props
           </View>
         ))}
       </View>
-      <Text variant="caption">Local time at the start. The time zone follows the pin.</Text>
+      <TimeZoneCaption start={start} kennelTimeZone={kennel.tz} date={date} time={time} />
       <Controller
         control={control}
         name="start"
         render={({ field }) => <StartField start={field.value} kennel={kennel} onChange={field.onChange} />}
       />
-      {hasStart && (
+      {start && (
         <FormTextField
           control={control}
           name="startName"

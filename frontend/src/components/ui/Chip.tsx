@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
+    paddingVertical: 6,
     borderRadius: radii.full,
     backgroundColor: palette.inset,
   },

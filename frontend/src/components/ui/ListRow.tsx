@@ -49,5 +49,5 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, testID }:
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   main: { flex: 1, minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2, paddingVertical: space.xs },
 });

@@ -22,7 +22,7 @@ export function Screen({ title, isTab = false, action, footer, isScrollable = tr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <TopBar title={title} isTab={isTab} action={action} />}
         {isScrollable ? (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
         ) : (

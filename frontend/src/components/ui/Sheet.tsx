@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.outline,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, marginVertical: space.xs },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
 });

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   tabBar: { paddingLeft: space.gutter, paddingTop: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: space.md },
 });

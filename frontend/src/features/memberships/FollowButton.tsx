@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
-import { getLaneSender } from '@/platform/outbox/outbox';
 import { useSession } from '@/platform/session';
-import { followLane } from './follow-lane';
-import { useMembership } from './use-memberships';
+import { saveFollow, useMembership } from './use-memberships';
 
 export function FollowButton({ kennelId }: { kennelId: string }) {
   const userId = useSession((session) => session.userId);
@@ -14,9 +12,7 @@ export function FollowButton({ kennelId }: { kennelId: string }) {
       variant={isFollowing ? 'secondary' : 'primary'}
       icon={isFollowing ? 'checkmark' : 'add'}
       label={isFollowing ? 'Following' : 'Follow'}
-      onPress={() =>
-        getLaneSender(followLane, userId).enqueue(kennelId, { kennelId, userId, following: !isFollowing })
-      }
+      onPress={() => saveFollow(kennelId, userId, !isFollowing)}
     />
   );
 }

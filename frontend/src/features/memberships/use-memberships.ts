@@ -9,9 +9,13 @@ import {
 import { useMemo } from 'react';
 import { mapRemote, type Remote } from '@/platform/firebase/remote';
 import { useQuery } from '@/platform/firebase/use-live-data';
-import { usePendingPayloads } from '@/platform/outbox/outbox';
+import { getLaneSender, usePendingPayloads } from '@/platform/outbox/outbox';
 import { useSession } from '@/platform/session';
 import { followLane } from './follow-lane';
+
+export function saveFollow(kennelId: string, userId: string, following: boolean): void {
+  getLaneSender(followLane, userId).enqueue(kennelId, { kennelId, userId, following });
+}
 
 /** The signed-in user's memberships, including follows that are still in the outbox. Stays `loading` when signed out. */
 export function useOwnMemberships(): Remote<Membership[]> {

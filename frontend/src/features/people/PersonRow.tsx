@@ -20,8 +20,8 @@ export function PersonRow({ userId, hashName = UNKNOWN_HASH_NAME, onOpenChat, tr
       leading={<Avatar userId={userId} name={hashName} />}
       trailing={
         <>
-          {trailing}
           <DirectChatButton userId={userId} hashName={hashName} onOpen={onOpenChat} />
+          {trailing}
         </>
       }
     />

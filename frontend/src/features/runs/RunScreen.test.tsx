@@ -8,7 +8,7 @@ setUpOfflineServices();
 async function renderRun(overrides) {
   renderSignedIn(<RunScreen run={buildRun({ kennelId: 'kennel', ...overrides })} />);
   layOutMaps();
-  await screen.findByText('Hares');
+  await screen.findByText('Hares and trail');
 }
 
 test('pins the start on the native Google map', async () => {

@@ -1,14 +1,13 @@
 import type { Position } from '@packhorn/domain/geo/position';
 import { formatFee } from '@packhorn/domain/money/currency';
 import { formatRunStart, formatRunTitle, type Run } from '@packhorn/domain/runs/run';
-import { acceptsRsvps, getRunStatus } from '@packhorn/domain/runs/run-status';
+import { getRunStatus } from '@packhorn/domain/runs/run-status';
 import { formatLocalDateTime, formatTimeZone } from '@packhorn/domain/time/format';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SceneMap } from '@/components/map/SceneMap';
 import { createStartLayer } from '@/components/map/start-layer';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -22,11 +21,10 @@ import { IWasThereButton } from '../history/IWasThereButton';
 import { useKennel } from '../kennels/use-kennels';
 import { RunOfficerCard } from '../officers/RunOfficerCard';
 import { RunSharingRows } from '../share/RunSharingRows';
-import { RunTrailRows } from '../trail/RunTrailRows';
 import { WriteUpCard } from '../write-ups/WriteUpCard';
-import { RsvpButton } from './RsvpToggle';
 import { RUN_STATUS_STYLES } from './run-status-styles';
-import { RunPeople } from './RunPeople';
+import { RunActions } from './RunActions';
+import { AttendeesCard, HaresCard } from './RunPeople';
 
 const START_ZOOM = 15;
 
@@ -48,19 +46,8 @@ export function RunScreen({ run }: { run: Run }) {
   const status = getRunStatus(run, now);
   const { label, color } = RUN_STATUS_STYLES[status];
 
-  const footer = status !== 'cancelled' && (
-    <View style={styles.footer}>
-      {acceptsRsvps(run, now) && <RsvpButton runId={run.id} />}
-      <Button
-        label="PackTrack"
-        icon="navigate"
-        onPress={() => router.push(`/run/${run.id}/pack`)}
-        style={styles.mainButton}
-      />
-    </View>
-  );
   return (
-    <Screen title={kennel?.name ?? 'Run'} footer={footer}>
+    <Screen title={kennel?.name ?? 'Run'} footer={status !== 'cancelled' && <RunActions run={run} />}>
       {run.start && <StartMap {...run.start} />}
       <View style={styles.heading}>
         <Text variant="label" color={color}>
@@ -80,11 +67,11 @@ export function RunScreen({ run }: { run: Run }) {
       <IWasThereButton run={run} />
       <RunOfficerCard run={run} />
       <WriteUpCard run={run} />
+      <HaresCard run={run} />
       <Card>
-        <RunTrailRows run={run} />
+        <RunTravelRows run={run} />
         <RunClubRows run={run} />
         <RunSharingRows run={run} />
-        <RunTravelRows run={run} />
         <MenuRow
           icon="home"
           title="Kennel"
@@ -92,7 +79,7 @@ export function RunScreen({ run }: { run: Run }) {
           onPress={() => router.push(`/kennel/${run.kennelId}`)}
         />
       </Card>
-      <RunPeople run={run} />
+      <AttendeesCard run={run} />
     </Screen>
   );
 }
@@ -100,6 +87,4 @@ export function RunScreen({ run }: { run: Run }) {
 const styles = StyleSheet.create({
   map: { height: sizes.mapPreview, borderRadius: radii.hero },
   heading: { gap: space.xs },
-  footer: { flexDirection: 'row', gap: space.sm },
-  mainButton: { flex: 1 },
 });

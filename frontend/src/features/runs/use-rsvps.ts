@@ -18,7 +18,7 @@ export function saveRsvp(runId: string, userId: string, state: Rsvp['state']): v
   getLaneSender(rsvpLane, userId).enqueue(id, { id, runId, userId, state, updatedAt: getNow() });
 }
 
-/** The runs that the signed-in user most recently said they are going to, past ones included. */
+/** The runs that the signed-in user said they are going to, latest RSVP first, past runs included. */
 export function useGoingRunIds(): string[] {
   const userId = useSession((session) => session.userId);
   const stored = useQuery(
@@ -33,7 +33,9 @@ export function useGoingRunIds(): string[] {
       : null,
     { cacheKey: 'rsvps' },
   );
-  return listGoing(stored.data ?? [], usePendingPayloads(rsvpLane)).map((rsvp) => rsvp.runId);
+  return listGoing(stored.data ?? [], usePendingPayloads(rsvpLane))
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .map((rsvp) => rsvp.runId);
 }
 
 export function useGoingUserIds(runId: string): Remote<string[]> {

@@ -3,9 +3,9 @@ import { DAY_MS, NEARBY_RUN_RADIUS_M, RUN_MAX_DURATION_MS } from '@packhorn/doma
 import { listGridCells } from '@packhorn/domain/geo/grid-cell';
 import type { Position } from '@packhorn/domain/geo/position';
 import { type Run, runSchema } from '@packhorn/domain/runs/run';
-import { isUpcoming } from '@packhorn/domain/runs/run-status';
+import { listCurrentRuns, listUpcomingRuns } from '@packhorn/domain/runs/run-lists';
 import { useEffect } from 'react';
-import { useNow } from '@/platform/clock';
+import { getNow, useNow } from '@/platform/clock';
 import { MAX_IN_FILTER_VALUES, type QuerySpec } from '@/platform/firebase/query-spec';
 import { mapRemote, type Remote } from '@/platform/firebase/remote';
 import { useDocument, useQuery } from '@/platform/firebase/use-live-data';
@@ -15,10 +15,10 @@ import { createCacheEntry } from '@/platform/storage/cache';
 const PRECACHED_RUN_COUNT = 10;
 
 const getRunCacheKey = (runId: string | null) => `run-${runId}`;
-const sortByStartTime = (runs: Run[]) => [...runs].sort((a, b) => a.startAt - b.startAt);
 
 /** Rounded down to a day, so that the query and its listener do not change with every tick of the clock. */
-const getEarliestStartTime = (now: number) => Math.floor((now - RUN_MAX_DURATION_MS) / DAY_MS) * DAY_MS;
+export const getEarliestStartTime = (now: number) =>
+  Math.floor((now - RUN_MAX_DURATION_MS) / DAY_MS) * DAY_MS;
 
 export function useRun(runId: string | null): Remote<Run | null> {
   return useDocument(runId ? { path: `runs/${runId}`, schema: runSchema } : null, {
@@ -26,24 +26,22 @@ export function useRun(runId: string | null): Remote<Run | null> {
   });
 }
 
-function useRunList(specs: QuerySpec<Run>[] | null, cacheKey: string, now: number): Remote<Run[]> {
+export function useRunQuery(specs: QuerySpec<Run>[] | null, cacheKey: string): Remote<Run[]> {
   const userId = useSession((session) => session.userId);
   const runs = useQuery(specs, { cacheKey });
 
   // A run that was only seen in a list must still open at a start without signal.
   useEffect(() => {
     if (!runs.data || runs.isStale) return;
-    for (const run of sortByStartTime(runs.data).slice(0, PRECACHED_RUN_COUNT)) {
+    for (const run of listCurrentRuns(runs.data, getNow()).slice(0, PRECACHED_RUN_COUNT)) {
       createCacheEntry(userId, getRunCacheKey(run.id), runSchema).write(run);
     }
   }, [runs, userId]);
 
-  return mapRemote(runs, (list) => sortByStartTime(list.filter((run) => isUpcoming(run, now))));
+  return runs;
 }
 
-/** Live and future runs of the kennels, soonest first. Stays `loading` while `kennelIds` is undefined. */
-export function useUpcomingRuns(kennelIds: string[] | undefined, cacheKey: string): Remote<Run[]> {
-  const now = useNow();
+export function useKennelRuns(kennelIds: string[] | undefined, cacheKey: string, now: number): Remote<Run[]> {
   const specs =
     kennelIds &&
     splitIntoBatches(kennelIds, MAX_IN_FILTER_VALUES).map((batch): QuerySpec<Run> => ({
@@ -54,7 +52,13 @@ export function useUpcomingRuns(kennelIds: string[] | undefined, cacheKey: strin
         ['startAt', '>=', getEarliestStartTime(now)],
       ],
     }));
-  return useRunList(specs ?? null, cacheKey, now);
+  return useRunQuery(specs ?? null, cacheKey);
+}
+
+/** Live and future runs of the kennels, soonest first. Stays `loading` while `kennelIds` is undefined. */
+export function useUpcomingRuns(kennelIds: string[] | undefined, cacheKey: string): Remote<Run[]> {
+  const now = useNow();
+  return mapRemote(useKennelRuns(kennelIds, cacheKey, now), (runs) => listUpcomingRuns(runs, now));
 }
 
 /** Live and future runs in the grid cells around `position`; some lie beyond the radius. */
@@ -70,5 +74,5 @@ export function useRunsAround(position: Position): Remote<Run[]> {
       ],
     }),
   );
-  return useRunList(specs, 'nearby-runs', now);
+  return mapRemote(useRunQuery(specs, 'nearby-runs'), (runs) => listUpcomingRuns(runs, now));
 }

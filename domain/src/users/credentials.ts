@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const OAUTH_APP_REDIRECT_URL = 'packhorn://oauth';
 
-const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MIN_LENGTH = 8;
 
 export const emailSchema = z
   .string()

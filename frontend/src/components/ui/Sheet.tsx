@@ -1,22 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durationsMs, palette, radii, sizes, space } from '@/theme';
+import { palette, radii, sizes, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './toast';
-import { useIsMotionReduced } from './use-is-motion-reduced';
-
-const ENTRANCE_OFFSET = 160;
+import { useSheetMotion } from './use-sheet-motion';
 
 interface Props {
   title: string;
@@ -25,25 +14,10 @@ interface Props {
   children: ReactNode;
 }
 
-function useEntranceOffset(): Animated.Value {
-  const isMotionReduced = useIsMotionReduced();
-  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRANCE_OFFSET));
-  useEffect(() => {
-    const animation = Animated.timing(offset, {
-      toValue: 0,
-      duration: durationsMs.short,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    animation.start();
-    return animation.stop;
-  }, [offset]);
-  return offset;
-}
-
 /** A modal sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
-  const translateY = useEntranceOffset();
+  const { translateY, dragHandlers } = useSheetMotion(onClose);
   return (
     <Modal
       transparent
@@ -57,12 +31,14 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}>
-          <View style={styles.handle} />
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+          <View testID="sheet-header" {...dragHandlers}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
@@ -94,6 +70,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.outline,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.xs },
-  title: { flex: 1, minWidth: 0, marginVertical: space.xs },
+  title: { flex: 1, minWidth: 0, userSelect: 'none', marginVertical: space.xs },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
 });

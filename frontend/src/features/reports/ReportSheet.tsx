@@ -6,11 +6,12 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
+import { confirmDiscard } from '@/components/ui/use-discard-guard';
 import { callApi } from '@/platform/firebase/call-api';
 import { useAction } from '@/platform/use-action';
 
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { reason: '' },
   });
@@ -19,8 +20,13 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
     onClose();
     showToast('Report sent. Thank you.');
   });
+
+  async function closeSheet(): Promise<void> {
+    if (getValues('reason') === '' || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <Sheet title={`Report this ${target.kind}`} onClose={onClose}>
+    <Sheet title={`Report this ${target.kind}`} onClose={closeSheet}>
       <FormTextField
         control={control}
         name="reason"

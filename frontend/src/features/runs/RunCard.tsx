@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/platform/clock';
+import { useSession } from '@/platform/session';
 import { palette, radii, space } from '@/theme';
 import { RsvpChip } from './RsvpToggle';
 import { RUN_STATUS_STYLES } from './run-status-styles';
@@ -22,6 +23,7 @@ interface Props {
 export function RunCard({ run, kennelName, distanceText }: Props) {
   const now = useNow();
   const status = getRunStatus(run, now);
+  const isHare = useSession(({ userId }) => userId !== null && run.hareIds.includes(userId));
   const isLive = status === 'live';
   const { label, color } = RUN_STATUS_STYLES[status];
   const startTime = formatLocalDateTime(run.startAt, run.tz, now);
@@ -41,7 +43,7 @@ export function RunCard({ run, kennelName, distanceText }: Props) {
           </Text>
           {kennelName !== undefined && <Text numberOfLines={1}>{kennelName}</Text>}
           <Text variant="caption" numberOfLines={2}>
-            {[distanceText, formatRunStart(run)].filter(Boolean).join(' · ')}
+            {[isHare && "You're haring", distanceText, formatRunStart(run)].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>
         {acceptsRsvps(run, now) && <RsvpChip runId={run.id} />}

@@ -9,6 +9,7 @@ import { useNow } from '@/platform/clock';
 import { PersonRow } from '../people/PersonRow';
 import { useProfiles } from '../people/use-profiles';
 import { RunTrailRows } from '../trail/RunTrailRows';
+import { RunControlRow } from './RunControlRow';
 import { useGoingUserIds } from './use-rsvps';
 
 const COLLAPSED_ROW_COUNT = 6;
@@ -37,6 +38,7 @@ export function HaresCard({ run }: { run: Run }) {
     <Card title="Hares and trail" icon="paw">
       <PeopleList userIds={run.hareIds} emptyText="No hare yet." />
       <RunTrailRows run={run} />
+      <RunControlRow run={run} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Credentials,
   emailSchema,
+  PASSWORD_MIN_LENGTH,
   signInSchema,
   signUpSchema,
 } from '@packhorn/domain/users/credentials';
@@ -56,6 +57,7 @@ export function EmailForm({ isNewAccount }: { isNewAccount: boolean }) {
         control={form.control}
         name="password"
         label="Password"
+        hint={isNewAccount ? `At least ${PASSWORD_MIN_LENGTH} characters.` : undefined}
         secureTextEntry
         autoCapitalize="none"
         autoComplete={isNewAccount ? 'new-password' : 'current-password'}

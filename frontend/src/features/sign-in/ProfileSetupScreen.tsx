@@ -11,7 +11,10 @@ export function ProfileSetupScreen({ userId }: { userId: string }) {
       <Text role="heading" variant="tabTitle">
         What does the pack call you?
       </Text>
-      <Text color="textMuted">Other hashers see your hash name and home kennel, never your email.</Text>
+      <Text color="textMuted">
+        Not named yet? Go by “Just” and your first name. Other hashers see your hash name and home kennel,
+        never your email.
+      </Text>
       <ProfileForm
         initialValues={{ hashName: '', homeKennelId: null }}
         submitLabel="On on"

@@ -43,24 +43,31 @@ export function SignInScreen() {
   return (
     <Screen title={router.canGoBack() ? 'Sign in' : undefined}>
       <View style={styles.brand}>
-        <Image
-          source={require('../../../assets/logo.png')}
-          accessibilityLabel="A hunting horn"
-          style={styles.logo}
-        />
-        <Text role="heading" variant="largeFigure">
-          Packhorn
-        </Text>
+        <View style={styles.wordmark}>
+          <Image
+            source={require('../../../assets/logo.png')}
+            accessibilityLabel="A hunting horn"
+            style={styles.logo}
+          />
+          <Text role="heading" variant="largeFigure">
+            Packhorn
+          </Text>
+        </View>
         <Text color="textMuted" isCentered>
           Find a hash anywhere. Never lose the pack.
         </Text>
+        <Button
+          variant="link"
+          icon="earth"
+          label="Browse kennels first"
+          onPress={() => router.push('/directory')}
+        />
       </View>
       <Segments options={MODES} value={isNewAccount} onChange={setIsNewAccount} />
       <EmailForm isNewAccount={isNewAccount} />
       {getServices().settings.identityProviders.map((provider) => (
         <ProviderButton key={provider.id} provider={provider} />
       ))}
-      <Button variant="link" label="Browse kennels first" onPress={() => router.push('/directory')} />
     </Screen>
   );
 }
@@ -71,7 +78,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingVertical: space.md,
   },
-  logo: { width: 88, height: 88 },
+  wordmark: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.md,
+  },
+  logo: { width: 64, height: 64 },
 });

@@ -43,7 +43,7 @@ export function RunCard({ run, kennelName, distanceText }: Props) {
           </Text>
           {kennelName !== undefined && <Text numberOfLines={1}>{kennelName}</Text>}
           <Text variant="caption" numberOfLines={2}>
-            {[isHare && "You're haring", distanceText, formatRunStart(run)].filter(Boolean).join(' · ')}
+            {[isHare && 'Your trail', distanceText, formatRunStart(run)].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>
         {acceptsRsvps(run, now) && <RsvpChip runId={run.id} />}

@@ -1,12 +1,14 @@
+import { HOUR_MS } from '@packhorn/domain/constants';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRun } from '../../../../dev/seed/builders';
-import { layOutMaps, renderSignedIn, seedCache, setUpOfflineServices } from '../../../testing/render-app';
+import { layOutMaps, seedCache, setUpOfflineServices, TEST_USER_ID } from '../../../testing/render-app';
+import { renderScreen } from '../../../testing/render-screen';
 import { RunScreen } from './RunScreen';
 
 setUpOfflineServices();
 
 async function renderRun(overrides) {
-  renderSignedIn(<RunScreen run={buildRun({ kennelId: 'kennel', ...overrides })} />);
+  renderScreen(<RunScreen run={buildRun({ kennelId: 'kennel', ...overrides })} />);
   layOutMaps();
   await screen.findByText('Hares and trail');
 }
@@ -36,4 +38,14 @@ test('lists an attendee whose profile is missing', async () => {
   seedCache('rsvps-run', [{ id: 'run_gone', runId: 'run', userId: 'gone', state: 'going', updatedAt: 0 }]);
   await renderRun({ id: 'run' });
   expect(screen.getByText('Unknown hasher')).toBeOnTheScreen();
+});
+
+test('links a hare to the end of a live run', async () => {
+  await renderRun({ startAt: Date.now() - HOUR_MS, hareIds: [TEST_USER_ID] });
+  expect(screen.getByText('See who is out, and end the run')).toBeOnTheScreen();
+});
+
+test('does not link other hashers to the end of a live run', async () => {
+  await renderRun({ startAt: Date.now() - HOUR_MS });
+  expect(screen.queryByText(/end the run/)).toBeNull();
 });

@@ -21,6 +21,18 @@ export const COUNTRY_ALIASES: Record<string, string> = {
   US: 'US|USA|America|United States of America',
 };
 
+/** Territories with an ISO code of their own that people also qualify by another country: "Hong Kong, China". */
+export const PARENT_COUNTRIES: Record<string, string[]> = {
+  GP: ['FR'],
+  GU: ['US'],
+  HK: ['CN'],
+  MO: ['CN'],
+  MQ: ['FR'],
+  PR: ['US'],
+  RE: ['FR'],
+  VI: ['US'],
+};
+
 /** Names that rank as high as a city's own, by country and name. GeoNames does not say which of its alternates are English. */
 export const CITY_ALIASES: Record<string, string> = {
   'BE/Brugge': 'Bruges',

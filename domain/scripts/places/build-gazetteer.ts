@@ -6,8 +6,9 @@ import {
   type NameKind,
   type PlaceRow,
 } from '../../src/places/gazetteer';
-import { getPlaceKey } from '../../src/places/place';
+import { getPlaceKey, PLACE_KINDS } from '../../src/places/place';
 import { buildTermIndex, type TermIndex } from '../../src/search/term-index';
+import { isAscii } from '../../src/search/words';
 import type { SourcePlace } from './list-places';
 
 const MIN_MAJOR_CITY_WEIGHT = 5;
@@ -15,14 +16,19 @@ const MAX_ALTERNATE_KEY_LENGTH = 24;
 
 const roundNumber = (value: number, digits: number) => Number(value.toFixed(digits));
 
+const escapeNonAscii = (json: string) =>
+  json.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 function buildNameIndex(
   places: SourcePlace[],
-  isIncluded: (place: SourcePlace) => boolean,
+  isIncluded: (place: SourcePlace, key: string) => boolean,
   nameKinds: readonly NameKind[] = NAME_KINDS,
 ): TermIndex {
   return buildTermIndex(
     places.flatMap((place, rowIndex) => {
-      if (!isIncluded(place)) return [];
       const postingsByKey = new Map<string, number>();
       for (const nameKind of nameKinds) {
         for (const key of place.names[nameKind].map(getPlaceKey)) {
@@ -31,7 +37,7 @@ function buildNameIndex(
             postingsByKey.set(key, encodeNamePosting(rowIndex, nameKind));
         }
       }
-      return [...postingsByKey];
+      return [...postingsByKey].filter(([key]) => isIncluded(place, key));
     }),
   );
 }
@@ -41,7 +47,7 @@ export function buildGazetteer(places: SourcePlace[]): GazetteerData {
   const rows = places.map(({ kind, name, country, lat, lng, weight, parentCodes, bounds }) => {
     const [parentIndex = -1] = parentCodes.flatMap((code) => rowIndexesByCode.get(code) ?? []);
     const row: PlaceRow = [
-      kind,
+      PLACE_KINDS.indexOf(kind),
       name,
       country,
       roundNumber(lat, 4),
@@ -49,12 +55,13 @@ export function buildGazetteer(places: SourcePlace[]): GazetteerData {
       roundNumber(weight, 2),
       parentIndex,
     ];
-    return JSON.stringify(bounds ? [...row, bounds] : row);
+    return JSON.stringify(bounds ? [...row, [bounds.south, bounds.west, bounds.north, bounds.east]] : row);
   });
   return {
-    rows: rows.join('\n'),
+    rows: escapeNonAscii(rows.join('\n')),
     areaNames: buildNameIndex(places, ({ kind }) => kind !== 'city'),
-    cityNames: buildNameIndex(places, ({ kind }) => kind === 'city'),
+    asciiCityNames: buildNameIndex(places, ({ kind }, key) => kind === 'city' && isAscii(key)),
+    nonAsciiCityNames: buildNameIndex(places, ({ kind }, key) => kind === 'city' && !isAscii(key)),
     majorCityNames: buildNameIndex(
       places,
       ({ kind, weight }) => kind === 'city' && weight >= MIN_MAJOR_CITY_WEIGHT,

@@ -8,6 +8,7 @@ import {
   CITY_ALIASES,
   COUNTRY_ALIASES,
   COUNTRY_NAME_LOCALES,
+  PARENT_COUNTRIES,
   POSTAL_CODE_COUNTRIES,
   POSTAL_CODES,
   REGION_ALIASES,
@@ -148,7 +149,7 @@ function listCountries(settlements: Settlement[]): SourcePlace[] {
     return {
       ...measureArea('country', name, members),
       code: iso2,
-      parentCodes: [],
+      parentCodes: PARENT_COUNTRIES[iso2] ?? [],
       names: {
         primary: [name, native, translateName('en'), ...(COUNTRY_ALIASES[iso2]?.split('|') ?? [])],
         alternate: [...languages, ...COUNTRY_NAME_LOCALES].map(translateName),

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { buildKennel } from '../../../dev/seed/builders';
 import { buildDirectoryEntry } from '../directory/entry';
+import { loadGazetteer } from '../places/load-gazetteer';
 import { buildKennelIndex, searchKennels } from './search-kennels';
+import { listSuggestions } from './suggestions';
 
 const KENNELS = [
   {
@@ -14,6 +16,8 @@ const KENNELS = [
   { id: 'zurich', name: 'Zürich HHH', city: 'Zürich', country: 'CH' },
   { id: 'canberra', name: 'Capital Yeti H3', shortName: 'CH3', city: 'Canberra', country: 'AU' },
   { id: 'chicago', name: 'Cloud H3', shortName: 'CH3', city: 'Chicago', region: 'Illinois', country: 'US' },
+  { id: 'arch', name: 'St. Louis Arch H3', city: 'St. Louis', country: 'US' },
+  { id: 'gateway', name: 'Great Big Gateway Yeti H3', shortName: 'Arch H3', city: 'Alton', country: 'US' },
   { id: 'generic', name: 'Hash House Harriers', city: 'Ipoh', country: 'MY' },
 ];
 const index = buildKennelIndex(
@@ -28,6 +32,10 @@ test.each([
   'zurich h.h.h.',
   'zurich hash ho',
   'zuirch',
+  'the zurich hash',
+  'hash in zurich',
+  'zurich hashers',
+  'zurich hash house harriors',
 ])('"%s" puts the kennel of that name first', (query) =>
   expect(findIds(query)).toEqual(['zurich', 'fullMoon']),
 );
@@ -35,6 +43,7 @@ test.each([
 test.each([
   ['moon zurich', 'fullMoon'],
   ['zfmhhh', 'fullMoon'],
+  ['saint louis h3', 'arch'],
   ['illinois', 'chicago'],
   ['austral', 'canberra'],
   ['ch3 chicago', 'chicago'],
@@ -43,6 +52,20 @@ test.each([
 
 test('two kennels with one short name are both found', () => {
   expect(findIds('CH3').sort()).toEqual(['canberra', 'chicago']);
+});
+
+test('a whole name comes before a name that only contains the query', () => {
+  expect(findIds('arch h3')).toEqual(['gateway', 'arch']);
+});
+
+test('a kennel is suggested for another name of its city', () => {
+  const entry = buildDirectoryEntry(
+    buildKennel({ name: 'Yeti H3', city: 'Munich', region: 'Bavaria', country: 'DE' }),
+    [],
+    0,
+  );
+  const [suggestion] = listSuggestions(buildKennelIndex([entry]), loadGazetteer(), 'München H3');
+  expect(suggestion).toEqual({ kind: 'kennel', kennel: entry });
 });
 
 test('punctuation alone finds nothing', () => expect(findIds(' ,. ')).toEqual([]));

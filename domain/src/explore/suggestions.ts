@@ -1,9 +1,9 @@
 import type { DirectoryEntry } from '../directory/entry';
 import { GENERIC_WORDS, splitKennelWords } from '../kennels/kennel-name';
 import type { Gazetteer } from '../places/gazetteer';
-import type { Place } from '../places/place';
+import { formatPlace, type Place } from '../places/place';
 import { isLiteralMatch, type PlaceMatch, searchPlaces } from '../places/search-places';
-import { type KennelIndex, searchKennels, splitQueryWords } from './search-kennels';
+import { type KennelIndex, type KennelMatches, searchKennels, splitQueryWords } from './search-kennels';
 
 const MAX_PLACES = 8;
 const MAX_KENNELS = 20;
@@ -28,14 +28,22 @@ export function suggestPlaces(gazetteer: Gazetteer, query: string): PlaceMatch[]
   );
 }
 
+/** Only the gazetteer knows other names, so "München H3" and "Austin TX" find kennels through their place. */
+function suggestKennels(index: KennelIndex, query: string, bestMatch: PlaceMatch | undefined): KennelMatches {
+  const matches = searchKennels(index, query, MAX_KENNELS);
+  if (matches.kennels.length > 0 || bestMatch?.matchKind !== 'exact') return matches;
+  const { kennels, isApproximate } = searchKennels(index, formatPlace(bestMatch.place), MAX_KENNELS);
+  return isApproximate ? matches : { kennels, isApproximate };
+}
+
 /** Ranks kennels and places together. `gazetteer` is undefined while it is loading. */
 export function listSuggestions(
   kennelIndex: KennelIndex,
   gazetteer: Gazetteer | undefined,
   query: string,
 ): Suggestion[] {
-  const { kennels, isApproximate } = searchKennels(kennelIndex, query, MAX_KENNELS);
   const placeMatches = gazetteer ? suggestPlaces(gazetteer, query) : [];
+  const { kennels, isApproximate } = suggestKennels(kennelIndex, query, placeMatches[0]);
   const leadingMatches = hasGenericWord(query)
     ? []
     : placeMatches

@@ -2,7 +2,7 @@ import { listGridCells } from '../geo/grid-cell';
 import type { Position } from '../geo/position';
 import { getDistanceM } from '../geo/sphere';
 import { findPostings, type TermIndex } from '../search/term-index';
-import { type Gazetteer, getNameKind, getRowIndex, type NameKind } from './gazetteer';
+import { type Gazetteer, getCityNameIndex, getNameKind, getRowIndex, type NameKind } from './gazetteer';
 import { getPlaceKey, type Place } from './place';
 
 const SEARCH_RADII_M = [50_000, 500_000, 3_000_000];
@@ -34,7 +34,7 @@ export function findCities(
     isInCountry,
   );
   for (const nameKind of ['primary', 'alternate'] as const) {
-    const entries = findExactRows(gazetteer.cityNames, city, [nameKind])
+    const entries = findExactRows(getCityNameIndex(gazetteer, getPlaceKey(city)), city, [nameKind])
       .filter(isInCountry)
       .map(gazetteer.getEntry)
       .filter(

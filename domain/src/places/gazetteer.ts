@@ -1,12 +1,14 @@
 import type { TermIndex } from '../search/term-index';
-import type { Place } from './place';
+import { isAscii } from '../search/words';
+import { type Place, PLACE_KINDS } from './place';
 
 /** `partial` is some words of a name, and `code` is an abbreviation such as TX. */
 export const NAME_KINDS = ['primary', 'alternate', 'partial', 'code'] as const;
 export type NameKind = (typeof NAME_KINDS)[number];
 
 export type PlaceRow = [
-  kind: Place['kind'],
+  /** An index of `PLACE_KINDS`. */
+  kindIndex: number,
   name: string,
   country: string,
   lat: number,
@@ -15,16 +17,20 @@ export type PlaceRow = [
   weight: number,
   /** The row of the smallest area that contains the place, or -1. */
   parentIndex: number,
-  bounds?: Place['bounds'],
+  bounds?: [south: number, west: number, north: number, east: number],
 ];
 
-/** The output of `scripts/build-places.ts`. */
+/**
+ * The output of `scripts/build-places.ts`. Hermes stores a string at one byte a character only if all of it is
+ * ASCII, so the two largest are: `rows` escapes other characters, and `asciiCityNames` leaves such names out.
+ */
 export interface GazetteerData {
   /** One JSON `PlaceRow` a line, by descending weight. */
   rows: string;
-  /** The postings of these three are from `encodeNamePosting`. */
+  /** The postings of these four are from `encodeNamePosting`. */
   areaNames: TermIndex;
-  cityNames: TermIndex;
+  asciiCityNames: TermIndex;
+  nonAsciiCityNames: TermIndex;
   majorCityNames: TermIndex;
   /** The row indexes of the cities in each `getGridCell`. */
   cityCells: TermIndex;
@@ -47,6 +53,9 @@ export const encodeNamePosting = (rowIndex: number, nameKind: NameKind): number 
 export const getRowIndex = (posting: number): number => Math.floor(posting / NAME_KINDS.length);
 export const getNameKind = (posting: number): NameKind => NAME_KINDS[posting % NAME_KINDS.length] as NameKind;
 
+export const getCityNameIndex = (gazetteer: Gazetteer, key: string): TermIndex =>
+  isAscii(key) ? gazetteer.asciiCityNames : gazetteer.nonAsciiCityNames;
+
 /** Rows are parsed on first use, so opening the gazetteer costs one string split. */
 export function createGazetteer({ rows, ...indexes }: GazetteerData): Gazetteer {
   const lines = rows.split('\n');
@@ -54,7 +63,9 @@ export function createGazetteer({ rows, ...indexes }: GazetteerData): Gazetteer 
 
   function parseEntry(rowIndex: number): GazetteerEntry {
     const row: PlaceRow = JSON.parse(lines[rowIndex] ?? '');
-    const [kind, name, country, lat, lng, weight, parentIndex, bounds = null] = row;
+    const [kindIndex, name, country, lat, lng, weight, parentIndex, edges] = row;
+    const kind = PLACE_KINDS[kindIndex] as Place['kind'];
+    const bounds = edges ? { south: edges[0], west: edges[1], north: edges[2], east: edges[3] } : null;
     const areaIndexes = parentIndex < 0 ? [] : [parentIndex, ...getEntry(parentIndex).areaIndexes];
     const region = areaIndexes.map((index) => getEntry(index).place).find((area) => area.kind === 'region');
     return {

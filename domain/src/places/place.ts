@@ -3,8 +3,10 @@ import { positionSchema } from '../geo/position';
 import { splitWords } from '../search/words';
 import { getCountryName } from './countries';
 
+export const PLACE_KINDS = ['city', 'county', 'region', 'country'] as const;
+
 export const placeSchema = positionSchema.extend({
-  kind: z.enum(['city', 'county', 'region', 'country']),
+  kind: z.enum(PLACE_KINDS),
   name: z.string(),
   /** The state or province that contains a city or county; otherwise empty. */
   region: z.string(),
@@ -15,7 +17,7 @@ export const placeSchema = positionSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-const ABBREVIATIONS = new Map([
+export const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],
   ['ft', 'fort'],

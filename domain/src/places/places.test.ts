@@ -25,6 +25,10 @@ test.each([
   ['Deutschland', 'Germany', 'DE'],
   ['UK', 'United Kingdom', 'GB'],
   ['Bali', 'Bali', 'ID'],
+  ['Hong Kong, China', 'Hong Kong', 'HK'],
+  ['Thailand, Bangkok', 'Bangkok', 'TH'],
+  ['japan osaka', 'Osaka', 'JP'],
+  ['Austin TX 78701', 'Austin', 'US'],
   ['Cornwall', 'Cornwall', 'GB'],
 ])('"%s" finds %s, %s first', (query, name, country) => {
   expect(findBestPlace(query)).toMatchObject({ name, country });
@@ -51,7 +55,7 @@ test('the text that the search box shows for a city finds that city again', () =
   expect(texts.map((text) => formatPlace(findBestPlace(text)))).toEqual(texts);
 });
 
-test.each(['', ' , ', 'xqzzyk', '\t\n'])('%j finds nothing', (query) => {
+test.each(['', ' , ', 'xqzzyk', 'Bangkok, Vietnam', '\t\n'])('%j finds nothing', (query) => {
   expect(findBestPlace(query)).toBeUndefined();
 });
 

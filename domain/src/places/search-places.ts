@@ -4,6 +4,7 @@ import { MAX_QUERY_LENGTH } from '../search/words';
 import {
   type Gazetteer,
   type GazetteerEntry,
+  getCityNameIndex,
   getNameKind,
   getRowIndex,
   NAME_KINDS,
@@ -26,6 +27,7 @@ const MIN_FULL_PREFIX_LENGTH = 3;
 const MAX_QUALIFIERS = 2;
 /** A corrected spelling that scores this much below the best match is noise. */
 const MAX_TYPO_SCORE_GAP = 2.5;
+const POSTAL_CODE_PATTERN = /\b\d{4,6}\b/g;
 
 export interface PlaceMatch {
   place: Place;
@@ -123,9 +125,8 @@ function getQualifierBonus({ areaIndexes }: GazetteerEntry, qualifiers: AreaBonu
 function findNamePostings(gazetteer: Gazetteer, key: string, matchKind: MatchKind): number[] {
   const isShortPrefix =
     matchKind === 'prefix' && key.length < MIN_FULL_PREFIX_LENGTH && /^[a-zа-я]/.test(key);
-  return findPostings(isShortPrefix ? gazetteer.majorCityNames : gazetteer.cityNames, key, matchKind).concat(
-    findPostings(gazetteer.areaNames, key, matchKind),
-  );
+  const cityNames = isShortPrefix ? gazetteer.majorCityNames : getCityNameIndex(gazetteer, key);
+  return findPostings(cityNames, key, matchKind).concat(findPostings(gazetteer.areaNames, key, matchKind));
 }
 
 /** Returns up to `limit` matches for each kind of name. */
@@ -143,7 +144,7 @@ function findMatches(
   return nameKinds.flatMap((nameKind) => {
     const matches: PlaceMatch[] = [];
     // Rows are in order of weight, so the lowest postings are the best.
-    for (const posting of Uint32Array.from(new Set(postingsByKind.get(nameKind))).sort()) {
+    for (const posting of [...new Set(postingsByKind.get(nameKind))].sort((a, b) => a - b)) {
       const entry = gazetteer.getEntry(getRowIndex(posting));
       const score = entry.weight + matchBonus + NAME_BONUSES[nameKind] + getQualifierBonus(entry, qualifiers);
       if (score > -Infinity) matches.push({ place: entry.place, matchKind, score });
@@ -153,9 +154,8 @@ function findMatches(
   });
 }
 
-/** Ranks the cities, regions and countries that a query such as "munchen" or "Warsaw, IN" can mean. */
-export function searchPlaces(gazetteer: Gazetteer, query: string, limit: number): PlaceMatch[] {
-  const [name = '', ...qualifierTexts] = query.slice(0, MAX_QUERY_LENGTH).split(/[,，、،]/);
+function rankPlaces(gazetteer: Gazetteer, queryParts: string[], limit: number): PlaceMatch[] {
+  const [name = '', ...qualifierTexts] = queryParts;
   const typedName = name.trim().normalize().toLowerCase();
   const bestMatches = new Map<Place, PlaceMatch>();
 
@@ -172,4 +172,18 @@ export function searchPlaces(gazetteer: Gazetteer, query: string, limit: number)
   const matches = [...bestMatches.values()].sort((a, b) => b.score - a.score);
   const minTypoScore = (matches[0]?.score ?? 0) - MAX_TYPO_SCORE_GAP;
   return matches.filter((match) => isLiteralMatch(match) || match.score > minTypoScore).slice(0, limit);
+}
+
+/** Ranks the cities, regions and countries that a query such as "munchen" or "Warsaw, IN" can mean. */
+export function searchPlaces(gazetteer: Gazetteer, query: string, limit: number): PlaceMatch[] {
+  const text = query.slice(0, MAX_QUERY_LENGTH).replace(POSTAL_CODE_PATTERN, '').trim();
+  const parts = text.split(/[,，、،]/);
+  const matches = rankPlaces(gazetteer, parts, limit);
+  if (matches.length > 0) return matches;
+
+  // The area may come first, as in "Thailand, Bangkok" or "thailand bangkok".
+  const [area = '', name, ...otherParts] = parts.length > 1 ? parts : text.split(/\s+/);
+  if (name === undefined || otherParts.length > 0) return [];
+  if (findPostings(gazetteer.areaNames, getPlaceKey(area), 'exact').length === 0) return [];
+  return rankPlaces(gazetteer, [name, area], limit).filter(({ matchKind }) => matchKind === 'exact');
 }

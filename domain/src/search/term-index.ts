@@ -53,9 +53,9 @@ function findLowerBound({ index, start, end }: IndexRange, term: string): number
 function narrowRange(range: IndexRange, term: string, isWholeTerm = false): IndexRange {
   const { index } = range;
   const start = findLowerBound(range, term);
-  if (!index.startsWith(term, start)) return { index, start, end: start };
-  const end = findLowerBound({ index, start, end: range.end }, term + (isWholeTerm ? '\0' : '\uffff'));
-  return { index, start, end };
+  if (!index.startsWith(isWholeTerm ? `${term}\t` : term, start)) return { index, start, end: start };
+  if (isWholeTerm) return { index, start, end: index.indexOf('\n', start) + 1 };
+  return { index, start, end: findLowerBound({ index, start, end: range.end }, `${term}\uffff`) };
 }
 
 function appendPostings(postings: number[], { index, start, end }: IndexRange): void {
@@ -76,9 +76,9 @@ function listBranches(range: IndexRange, prefix: string, page: number): Lookup[]
   let start = findLowerBound(range, prefix + String.fromCharCode(page * PAGE_SIZE));
   while (start < end) {
     const branchPrefix = index.slice(start, start + prefix.length + 1);
-    const branchRange = narrowRange({ index, start, end }, branchPrefix);
-    branches.push([branchPrefix, branchRange]);
-    start = branchRange.end;
+    const branchEnd = findLowerBound({ index, start, end }, `${branchPrefix}\uffff`);
+    branches.push([branchPrefix, { index, start, end: branchEnd }]);
+    start = branchEnd;
   }
   return branches;
 }

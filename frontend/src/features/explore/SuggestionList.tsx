@@ -2,7 +2,7 @@ import type { DirectoryEntry } from '@packhorn/domain/directory/entry';
 import { listSuggestions, type Suggestion } from '@packhorn/domain/explore/suggestions';
 import type { Place } from '@packhorn/domain/places/place';
 import { router } from 'expo-router';
-import { type Ref, useDeferredValue, useImperativeHandle, useMemo } from 'react';
+import { type Ref, useDeferredValue, useEffect, useImperativeHandle, useMemo } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +24,8 @@ interface Props {
 
 export function SuggestionList({ ref, query, entries, onSelectPlace }: Props) {
   const { gazetteer } = useGazetteer();
+  // Builds the index while the keyboard opens, and not on the first keystroke.
+  useEffect(() => void getKennelIndex(entries ?? []), [entries]);
   const deferredQuery = useDeferredValue(query.trim(), '');
   const suggestions = useMemo(
     () => (deferredQuery ? listSuggestions(getKennelIndex(entries ?? []), gazetteer, deferredQuery) : []),

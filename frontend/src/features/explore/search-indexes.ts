@@ -31,7 +31,7 @@ export function useGazetteer(): GazetteerState {
   return useGazetteerState();
 }
 
-/** Built on the first search, and kept until the directory changes. */
+/** Built on first use, and kept until the directory changes. */
 export function getKennelIndex(entries: readonly DirectoryEntry[]): KennelIndex {
   const index = kennelIndexes.get(entries) ?? buildKennelIndex(entries);
   kennelIndexes.set(entries, index);

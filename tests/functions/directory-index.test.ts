@@ -3,7 +3,8 @@ import { indexKennel, rebuildIndex } from '../../backend/src/directory/directory
 import { updateFollowerCount } from '../../backend/src/directory/follower-count';
 import { buildKennel } from '../../dev/seed/builders';
 import { buildDirectoryEntry } from '../../domain/src/directory/entry';
-import { MANIFEST_PATH, packShards } from '../../domain/src/directory/shards';
+import { encodeEntries } from '../../domain/src/directory/entry-codec';
+import { MANIFEST_PATH, MAX_SHARD_BYTES, packShards } from '../../domain/src/directory/shards';
 import { readIndexEntry, readIndexShards } from '../support/directory';
 import { createIsolatedProject } from '../support/isolated-project';
 
@@ -19,6 +20,12 @@ async function createIndexedKennel() {
   const { id } = await factory.createKennel();
   await indexKennel(db, id);
   return id;
+}
+
+async function saveOnlyShard(directoryEntries) {
+  const [{ firstKennelId, entries }] = packShards(directoryEntries);
+  await db.doc('directoryShards/full').set({ entries });
+  await db.doc(MANIFEST_PATH).set({ shards: [{ id: 'full', firstKennelId }] });
 }
 
 test('a repeated event writes nothing', async () => {
@@ -60,13 +67,37 @@ test('a rebuild agrees with the index that events built', async () => {
 });
 
 test('a shard splits when it reaches 1,500 kennels', async () => {
-  const [{ firstKennelId, entries }] = packShards(
-    Array.from({ length: 1_499 }, () => buildDirectoryEntry(buildKennel(), [], 0)),
-  );
-  await db.doc('directoryShards/full').set({ entries });
-  await db.doc(MANIFEST_PATH).set({ shards: [{ id: 'full', firstKennelId }] });
+  await saveOnlyShard(Array.from({ length: 1_499 }, () => buildDirectoryEntry(buildKennel(), [], 0)));
   await createIndexedKennel();
   expect((await readIndexShards(db)).map((shard) => shard.length)).toEqual([750, 750]);
+});
+
+test('a shard splits when it passes the byte limit', async () => {
+  const entries = Array.from({ length: 3 }, () => buildDirectoryEntry(buildKennel(), [], 0));
+  const freeBytes = MAX_SHARD_BYTES - Buffer.byteLength(encodeEntries(entries));
+  entries[0].name += '走'.repeat(freeBytes / Buffer.byteLength('走'));
+  await saveOnlyShard(entries);
+  await createIndexedKennel();
+  expect((await readIndexShards(db)).map((shard) => shard.length)).toEqual([2, 2]);
+});
+
+test.each([{ title: 7 }, { tz: 'Mars/Olympus' }])(
+  'a run with %j is omitted from its entry',
+  async (fields) => {
+    const kennelId = await createIndexedKennel();
+    const validRun = await factory.createRun({ kennelId });
+    const invalidRun = await factory.createRun({ kennelId });
+    await db.doc(`runs/${invalidRun.id}`).update(fields);
+    await indexKennel(db, kennelId);
+    expect((await readIndexEntry(db, kennelId)).runs).toMatchObject([{ id: validRun.id }]);
+  },
+);
+
+test('a rebuild omits an invalid kennel and keeps the others', async () => {
+  const { id } = await factory.createKennel();
+  await db.doc('kennels/invalid').set({ name: 'Yeti H3' });
+  await rebuildIndex(db);
+  expect(await readIndexShards(db)).toMatchObject([[{ id }]]);
 });
 
 test('repeated follow events count each follower once', async () => {

@@ -13,6 +13,9 @@ test.each(PUBLIC_PATHS)('a signed-out visitor reads %s', (path) =>
   assertSucceeds(getDatabase(null).doc(path).get()),
 );
 
+test('no client lists the shards, which may include replaced ones', () =>
+  assertFails(getDatabase('admin').collection('directoryShards').get()));
+
 test.each(ALL_PATHS)('no client creates, changes or deletes %s', async (path) => {
   for (const userId of ['admin', 'stranger', null]) {
     await assertFails(getDatabase(userId).doc(`${path}2`).set({ userId }));

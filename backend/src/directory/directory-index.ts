@@ -15,6 +15,9 @@ import { parseDocument, readDocument } from '../platform/documents';
 import { isWriteConflict, type PassResult, repeatUntilUnchanged } from './converge';
 import { readAllEntries, readEntry } from './read-entries';
 
+/** A commit holds 10 MiB. */
+const MAX_SHARDS_PER_COMMIT = 4;
+
 interface IndexUpdate {
   /** The consecutive shards to rewrite, as the arguments of `slice`. */
   selectRange(references: ShardReference[]): [start: number, end: number];
@@ -31,15 +34,18 @@ async function deleteUnlistedShards(db: Firestore, shards: Shard[]): Promise<voi
   await Promise.all(unlisted.map((shard) => getShardDocument(db, shard).delete()));
 }
 
-/** New shards are written one by one, because together they can exceed the size limit of a commit. */
+/** One atomic commit, except that the shards of a large rebuild are written before it. */
 async function publishShards(
   manifest: DocumentSnapshot,
   references: ShardReference[],
   { added, removed }: { added: Shard[]; removed: Shard[] },
 ): Promise<void> {
   const db = manifest.ref.firestore;
-  await Promise.all(added.map((shard) => getShardDocument(db, shard).set({ entries: shard.entries })));
+  const stagedShards = added.slice(MAX_SHARDS_PER_COMMIT);
+  await Promise.all(stagedShards.map((shard) => getShardDocument(db, shard).set({ entries: shard.entries })));
   const batch = db.batch();
+  for (const shard of added.slice(0, MAX_SHARDS_PER_COMMIT))
+    batch.set(getShardDocument(db, shard), { entries: shard.entries });
   if (manifest.exists)
     batch.update(manifest.ref, { shards: references }, { lastUpdateTime: manifest.updateTime });
   else batch.create(manifest.ref, { shards: references });
@@ -47,7 +53,7 @@ async function publishShards(
   try {
     await batch.commit();
   } catch (error) {
-    if (isWriteConflict(error)) await deleteUnlistedShards(db, added);
+    if (isWriteConflict(error) && stagedShards.length > 0) await deleteUnlistedShards(db, stagedShards);
     throw error;
   }
 }

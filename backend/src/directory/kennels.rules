@@ -7,7 +7,7 @@ match /directory/manifest {
 }
 
 match /directoryShards/{shardId} {
-  allow read: if true;
+  allow get: if true;
 }
 
 match /kennelInvites/{kennelId} {

@@ -79,6 +79,12 @@ test('an import updates an unclaimed listing, and an empty cell erases nothing',
   });
 });
 
+test("a row without coordinates keeps the listing's own", async () => {
+  const kennel = await importKennel();
+  await importListings(db, [{ ...listing, lat: 59.9, lng: 10.7, isCityCenter: true }]);
+  expect((await kennel.get()).data()).toMatchObject({ lat: OSLO.lat, lng: OSLO.lng });
+});
+
 test('an import leaves a kennel that was listed in the app as it is', async () => {
   const { id, ...fields } = await factory.createKennel({ ...OSLO, name: 'Troll Hash House Harriers' });
   await importListings(db, [listing]);

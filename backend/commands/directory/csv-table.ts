@@ -1,6 +1,7 @@
 import { splitWords } from '@packhorn/domain/search/words';
 import { UserError } from '@packhorn/domain/user-error';
 import { readFileSync, statSync } from 'node:fs';
+import { stripVTControlCharacters } from 'node:util';
 import Papa from 'papaparse';
 
 export const MAX_IMPORT_ROWS = 50_000;
@@ -65,12 +66,18 @@ function readColumns(header: string[]): (Column | undefined)[] {
 }
 
 const cleanCell = (cell: string) =>
-  cell
+  stripVTControlCharacters(cell)
     .normalize()
-    .replace(/[\s\u200b]+/g, ' ')
+    .replace(/[\s\p{Control}\u200b]+/gu, ' ')
     .trim();
 
-/** Skips title rows, empty rows and repeats of the header. */
+/** A row of dashes, a code fence and the like. */
+const isEmptyRow = (values: string[]) => !/[\p{Letter}\p{Number}]/u.test(values.join(''));
+
+/** The word "Total" and nothing else but numbers. */
+const isTotalRow = (values: string[]) => /^\P{Letter}*(grand )?totals?\P{Letter}*$/iu.test(values.join(' '));
+
+/** Skips title rows, empty rows, totals and repeats of the header. */
 export function parseTable(fileText: string): TableRow[] {
   const text = fileText.replace(/\r\n?/g, '\n');
   const { delimiter, headerIndex } = findHeader(text);
@@ -83,7 +90,7 @@ export function parseTable(fileText: string): TableRow[] {
   const rows = data
     .map((values, index) => ({ values, rowNumber: index + 1 }))
     .slice(headerIndex + 1)
-    .filter(({ values }) => values.some(Boolean) && values.join() !== header.join());
+    .filter(({ values }) => !isEmptyRow(values) && !isTotalRow(values) && values.join() !== header.join());
   if (rows.length > MAX_IMPORT_ROWS)
     throw new UserError(`The file has ${rows.length} rows; the limit is ${MAX_IMPORT_ROWS}.`);
 
@@ -104,6 +111,7 @@ export function readTable(file: string): TableRow[] {
   if (stats.size > MAX_FILE_BYTES)
     throw new UserError(`${file} is over the limit of ${MAX_FILE_BYTES / 1e6} MB.`);
   const text = readFileSync(file, 'utf8');
-  if (/[\0\ufffd]/.test(text)) throw new UserError(`${file} is not UTF-8 text. Save it as "CSV UTF-8".`);
+  // UTF-16 without a byte-order mark decodes as letters between NULs.
+  if (/\ufffd|\0\w\0/.test(text)) throw new UserError(`${file} is not UTF-8 text. Save it as "CSV UTF-8".`);
   return parseTable(text);
 }

@@ -1,6 +1,7 @@
 import { positionSchema } from '@packhorn/domain/geo/position';
 import { type Kennel, kennelSchema } from '@packhorn/domain/kennels/kennel';
 import { getCountryCurrency } from '@packhorn/domain/places/countries';
+import { getPlaceKey } from '@packhorn/domain/places/place';
 import type { Firestore } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
@@ -17,7 +18,10 @@ const storedKennelSchema = kennelSchema.extend(listingIdentitiesSchema.shape);
 
 export type ImportCounts = Record<'created' | 'updated' | 'unchanged' | 'claimed' | 'removed', number>;
 
-function buildUnclaimedKennel(listing: ImportedListing, now: number): Omit<Kennel, 'id'> {
+function buildUnclaimedKennel(
+  { isCityCenter: _isCityCenter, ...listing }: ImportedListing,
+  now: number,
+): Omit<Kennel, 'id'> {
   return {
     ...listing,
     tz: findTimeZone(listing),
@@ -34,10 +38,14 @@ function buildUnclaimedKennel(listing: ImportedListing, now: number): Omit<Kenne
 }
 
 /** An empty cell keeps the stored value, so that a file with fewer columns erases nothing. */
-function mergeListing(kennel: Kennel, listing: ImportedListing): ImportedListing {
+function mergeListing(kennel: Kennel, { isCityCenter, ...listing }: ImportedListing): ImportedListing {
   const { weekdays, time, frequency } = listing.schedule;
+  const hasMoved = kennel.city !== '' && getPlaceKey(kennel.city) !== getPlaceKey(listing.city);
+  const { lat, lng } = isCityCenter && !hasMoved ? kennel : listing;
   return {
     ...listing,
+    lat,
+    lng,
     shortName: listing.shortName || kennel.shortName,
     city: listing.city || kennel.city,
     region: listing.region || kennel.region,

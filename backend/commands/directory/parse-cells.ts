@@ -11,19 +11,20 @@ const FREQUENCY_SYNONYMS: Partial<Record<RunFrequency, string[]>> = {
   irregular: ['irregularly', 'occasionally', 'ad hoc'],
 };
 const WEEKDAY_FILLER_WORDS = ['and', 'or', 'every'];
-/** What people and spreadsheets write in a cell that has no value. "NA" is not among them: it is Namibia. */
+/** What people and spreadsheets write in a cell that has no value. "NA" is Namibia, and "Nan" is in Thailand. */
 const MISSING_VALUE_PATTERN = /^(#?n\/a|null|none|unknown|tb[acd]|[-–—?]+)$/i;
 
 const toKey = (text: string) => splitWords(text).join('');
 
 export const removeMissingValueMarker = (cell: string): string =>
-  MISSING_VALUE_PATTERN.test(cell) ? '' : cell;
+  MISSING_VALUE_PATTERN.test(cell) || cell === 'NaN' ? '' : cell;
 
-/** Accepts "-33.87", "-33,87" and "33.87° S". */
+/** Accepts "-33.87", "-33,87", "33.87° S" and the accounting formats "(33.87)" and "33.87-". */
 export function parseCoordinate(text: string, column: 'lat' | 'lng'): number {
   const [limit, hemispheres] = column === 'lat' ? [90, 'NS'] : [180, 'EW'];
   const pattern = new RegExp(`^([-+−–]?) ?(\\d+(?:[.,]\\d+)?(?:e[-+]?\\d+)?) ?°? ?([${hemispheres}]?)$`, 'i');
-  const [, sign = '', digits, hemisphere = ''] = pattern.exec(text.normalize('NFKC')) ?? [];
+  const signedText = text.normalize('NFKC').replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
+  const [, sign = '', digits, hemisphere = ''] = pattern.exec(signedText) ?? [];
   const degrees = Number(digits?.replace(',', '.'));
   if (!(degrees <= limit))
     throw new UserError(`${column} "${text}" is not a number from -${limit} to ${limit}.`);

@@ -21,6 +21,10 @@ test.each([
     'a title and empty rows',
     'Kennels, 2027\n\n lng | Kennel name |lat|country\n|||\n8.55|Zürich, "Föhn" H3|47.37|Switzerland\n\n',
   ],
+  [
+    'a row of dashes and a total',
+    'name;country;lat;lng\n;;-;-\nZürich, "Föhn" H3;CH;47.37;8.55\nTotal;;47.37;8.55',
+  ],
 ])('a file with %s gives the same listing', (_form, text) => {
   expect(parseText(text)).toMatchObject({
     listings: [{ name: 'Zürich, "Föhn" H3', country: 'CH', lat: 47.37, lng: 8.55 }],
@@ -38,6 +42,13 @@ test.each([
   [{ frequency: 'Full Moon' }, { schedule: { frequency: 'full moon' } }],
   [{ founded: '1,979' }, { foundedYear: 1979 }],
   [{ lng: '0.12° W' }, { lng: -0.12 }],
+  [{ lng: '(0.12)' }, { lng: -0.12 }],
+  [{ lng: '0.12-' }, { lng: -0.12 }],
+  [
+    { city: 'Leeds', lat: 'NaN' },
+    { lat: expect.closeTo(53.8, 1), isCityCenter: true },
+  ],
+  [{ name: '\u001b[32mYeti H3\u001b[0m\0' }, { name: 'Yeti H3' }],
   [{ country: 'UK' }, { country: 'GB' }],
   [{ country: 'NA', lat: '-22.56', lng: '17.08' }, { country: 'NA' }],
 ])('the cells %j are read as %j', (cells, expected) => {
@@ -51,6 +62,7 @@ test('a row without coordinates is placed at its city', () => {
 
 test.each([
   [{ name: '' }, 'name is not valid'],
+  [{ country: '' }, 'needs a country'],
   [{ country: 'Narnia' }, 'country "Narnia"'],
   [{ lat: '95' }, 'lat "95"'],
   [{ lng: '' }, 'both lat and lng'],

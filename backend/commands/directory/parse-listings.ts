@@ -1,24 +1,29 @@
 import { listingSchema } from '@packhorn/domain/kennels/listing';
 import type { Gazetteer } from '@packhorn/domain/places/gazetteer';
 import { UserError } from '@packhorn/domain/user-error';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Cells, TableRow } from './csv-table';
 import { createKennelMatcher } from './kennel-matcher';
 import { parseFrequency, parseTime, parseWeekdays, parseYear, removeMissingValueMarker } from './parse-cells';
 import { parseLocation } from './parse-location';
 
-const importedListingSchema = listingSchema.pick({
-  name: true,
-  shortName: true,
-  city: true,
-  region: true,
-  country: true,
-  lat: true,
-  lng: true,
-  schedule: true,
-  foundedYear: true,
-  website: true,
-});
+const importedListingSchema = listingSchema
+  .pick({
+    name: true,
+    shortName: true,
+    city: true,
+    region: true,
+    country: true,
+    lat: true,
+    lng: true,
+    schedule: true,
+    foundedYear: true,
+    website: true,
+  })
+  .extend({
+    /** Set when the row has no coordinates, so that `lat` and `lng` are its city's. */
+    isCityCenter: z.literal(true).optional(),
+  });
 export type ImportedListing = z.infer<typeof importedListingSchema>;
 
 const COLUMNS_BY_FIELD: Record<string, string> = { shortName: 'short_name', foundedYear: 'founded' };

@@ -8,7 +8,6 @@ import type { Cells } from './csv-table';
 import { parseCoordinate } from './parse-cells';
 
 function locateByCoordinates(cells: Cells, { country, name, bounds }: Place): ListingLocation {
-  if (cells.lat === '' || cells.lng === '') throw new UserError('it needs both lat and lng, or neither.');
   const lat = parseCoordinate(cells.lat, 'lat');
   const lng = parseCoordinate(cells.lng, 'lng');
   if (lat === 0 && lng === 0)
@@ -23,7 +22,7 @@ function locateByCity(
   { city, region }: Cells,
   { country, name }: Place,
 ): ListingLocation {
-  if (city === '') throw new UserError('it needs a city, or lat and lng.');
+  if (city === '') throw new UserError('it needs a city, or both lat and lng.');
   const candidates = findCities(gazetteer, { city, region, country });
   const [place] = candidates;
   if (!place) {
@@ -37,9 +36,10 @@ function locateByCity(
   return { city, region: region || place.region, country, lat: place.lat, lng: place.lng };
 }
 
-export function parseLocation(gazetteer: Gazetteer, cells: Cells): ListingLocation {
+export function parseLocation(gazetteer: Gazetteer, cells: Cells): ListingLocation & { isCityCenter?: true } {
+  if (cells.country === '') throw new UserError('it needs a country.');
   const country = findCountry(gazetteer, cells.country);
   if (!country) throw new UserError(`country "${cells.country}" is not a country's name or ISO code.`);
-  const hasCoordinates = cells.lat !== '' || cells.lng !== '';
-  return hasCoordinates ? locateByCoordinates(cells, country) : locateByCity(gazetteer, cells, country);
+  if (cells.lat !== '' && cells.lng !== '') return locateByCoordinates(cells, country);
+  return { ...locateByCity(gazetteer, cells, country), isCityCenter: true };
 }

@@ -1,3 +1,4 @@
+import type { DirectoryEntry } from '@packhorn/domain/directory/entry';
 import type { Position } from '@packhorn/domain/geo/position';
 import type { Kennel } from '@packhorn/domain/kennels/kennel';
 import { formatSchedule } from '@packhorn/domain/kennels/schedule';
@@ -28,9 +29,15 @@ function KennelMap({ lat, lng }: Position) {
   );
 }
 
-export function KennelSummary({ kennel, lastRunAt }: { kennel: Kennel; lastRunAt: number | null }) {
+interface Props {
+  /** A kennel document, or the part of it that the directory holds. */
+  kennel: Omit<DirectoryEntry, 'lastRunAt' | 'runs'> & Partial<Kennel>;
+  lastRunAt: number | null;
+}
+
+export function KennelSummary({ kennel, lastRunAt }: Props) {
   const now = useNow();
-  const { shortName, foundedYear, feeMinor } = kennel;
+  const { shortName, foundedYear, feeMinor = null, currency, followerCount, description = '' } = kennel;
   const eyebrow = [shortName, foundedYear && `Since ${foundedYear}`].filter(Boolean).join(' · ');
   const schedule = formatSchedule(kennel.schedule);
   return (
@@ -49,13 +56,15 @@ export function KennelSummary({ kennel, lastRunAt }: { kennel: Kennel; lastRunAt
       </View>
       <ChipRow>
         {schedule !== '' && <Chip icon="repeat" label={schedule} />}
-        {feeMinor !== null && <Chip icon="cash" label={formatFee(feeMinor, kennel.currency)} />}
+        {feeMinor !== null && currency !== undefined && (
+          <Chip icon="cash" label={formatFee(feeMinor, currency)} />
+        )}
         {lastRunAt !== null && <Chip icon="footsteps" label={`Last ran ${formatAge(now - lastRunAt)} ago`} />}
-        <Chip icon="people" label={formatCount(kennel.followerCount, 'follower')} />
+        {followerCount !== undefined && <Chip icon="people" label={formatCount(followerCount, 'follower')} />}
         {kennel.welcomesWalkers && <Chip icon="walk" label="Walkers welcome" />}
         {kennel.welcomesDogs && <Chip icon="paw" label="Dogs welcome" />}
       </ChipRow>
-      {kennel.description !== '' && <Text selectable>{kennel.description}</Text>}
+      {description !== '' && <Text selectable>{description}</Text>}
     </>
   );
 }

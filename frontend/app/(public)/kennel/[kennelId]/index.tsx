@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { KennelScreen } from '@/features/kennels/KennelScreen';
-import { KennelLoader } from '@/features/kennels/KennelLoader';
+import { KennelProfile } from '@/features/kennels/KennelProfile';
 
 export default function KennelRoute() {
   const { kennelId } = useLocalSearchParams<{ kennelId: string }>();
-  return <KennelLoader kennelId={kennelId}>{(kennel) => <KennelScreen kennel={kennel} />}</KennelLoader>;
+  return <KennelProfile kennelId={kennelId} />;
 }

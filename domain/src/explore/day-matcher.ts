@@ -17,13 +17,22 @@ interface DayRange {
 }
 
 export interface DayMatcher {
-  matchesRun(run: DirectoryRun): boolean;
+  matchesRun(run: DirectoryRun, kennel: DirectoryEntry): boolean;
   /** Whether the kennel's usual day falls in the filter, on a date for which it has not cancelled or held a run. */
   matchesSchedule(kennel: DirectoryEntry): boolean;
 }
 
 const toDayNumber = (date: string) => Date.parse(date) / DAY_MS;
 const getWeekday = (dayNumber: number) => (dayNumber + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+
+/** An older phone lacks recent zones, such as Europe/Kyiv. Solar time at `lng` then stands in for the zone. */
+function getLocalDay(now: number, timeZone: string, lng: number): number {
+  try {
+    return toDayNumber(getWallClock(now, timeZone).date);
+  } catch {
+    return Math.floor(now / DAY_MS + lng / 360);
+  }
+}
 
 function resolveDayRange(dates: DateFilter, today: number): DayRange {
   if (dates.kind === 'range')
@@ -44,23 +53,22 @@ export function createDayMatcher({ dates, weekdays }: Filters, now: number): Day
   }
 
   const rangesByZone = new Map<string, DayRange>();
-  const getDayRange = (timeZone: string): DayRange => {
-    const range =
-      rangesByZone.get(timeZone) ?? resolveDayRange(dates, toDayNumber(getWallClock(now, timeZone).date));
+  const getDayRange = (timeZone: string, lng: number): DayRange => {
+    const range = rangesByZone.get(timeZone) ?? resolveDayRange(dates, getLocalDay(now, timeZone, lng));
     rangesByZone.set(timeZone, range);
     return range;
   };
 
   return {
-    matchesRun(run) {
-      const { first, last } = getDayRange(run.tz);
+    matchesRun(run, { lng }) {
+      const { first, last } = getDayRange(run.tz, lng);
       const day = toDayNumber(run.date);
       return day >= first && day <= last && isSelectedWeekday(getWeekday(day));
     },
-    matchesSchedule({ schedule, runs, tz }) {
+    matchesSchedule({ schedule, runs, tz, lng }) {
       const usualWeekdays = schedule.weekdays.filter(isSelectedWeekday);
       if (usualWeekdays.length === 0 || RARE_FREQUENCIES.includes(schedule.frequency)) return false;
-      const { first, last } = getDayRange(tz);
+      const { first, last } = getDayRange(tz, lng);
       const runDays = runs.map((run) => toDayNumber(run.date));
       for (let day = first; day <= last; day++) {
         if (usualWeekdays.includes(getWeekday(day)) && !runDays.includes(day)) return true;

@@ -11,9 +11,9 @@ export type ResultRow = ExploreResult | HeadingRow;
 
 export const USUAL_HEADING = 'usual';
 
-function getHeading({ status, run }: ExploreResult, mode: ResultMode): string | null {
+function getHeading({ status, runDate }: ExploreResult, mode: ResultMode): string | null {
   if (status === 'usual') return USUAL_HEADING;
-  return mode === 'runs' && run ? run.date : null;
+  return mode === 'runs' ? runDate : null;
 }
 
 /** Inserts a heading before each day of runs, and before the kennels that have posted nothing. */
@@ -29,14 +29,14 @@ export function listResultRows(results: readonly ExploreResult[], mode: ResultMo
   return rows;
 }
 
-export const countUsualResults = (results: readonly ExploreResult[]): number =>
-  results.filter(({ status }) => status === 'usual').length;
-
-/** "12 kennels", or "3 runs · 2 maybe" where some kennels only usually run on the chosen days. */
-export function formatResultCount(results: readonly ExploreResult[], mode: ResultMode): string {
-  const usualCount = countUsualResults(results);
-  const countText = formatCount(results.length - usualCount, mode === 'runs' ? 'run' : 'kennel');
+/** "12 kennels", or "3 runs · 2 maybe" where `usualCount` of the results only usually run on the chosen days. */
+export function formatCounts(resultCount: number, usualCount: number, mode: ResultMode): string {
+  const countText = formatCount(resultCount - usualCount, mode === 'runs' ? 'run' : 'kennel');
   return usualCount === 0 ? countText : `${countText} · ${formatCount(usualCount, 'maybe', 'maybe')}`;
+}
+
+export function formatResultCount(results: readonly ExploreResult[], mode: ResultMode): string {
+  return formatCounts(results.length, results.filter(({ status }) => status === 'usual').length, mode);
 }
 
 /** "Tue 12 Jan", with the year when it is not the year of `now`. */

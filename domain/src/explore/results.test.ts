@@ -36,6 +36,13 @@ test("today is the run's own local day", () => {
   expect(findIds(entries, { dates: { kind: 'today' } })).toEqual(['run-auckland0']);
 });
 
+test('a time zone that the phone does not know falls back to solar time', () => {
+  const entry = buildEntry('k', { tz: 'Pacific/Auckland', lng: 175 }, [{ at: '2027-01-09T05:00Z' }]);
+  entry.runs[0].tz = 'Pacific/Unknown';
+  const now = Date.parse('2027-01-08T20:00Z');
+  expect(findIds([entry], { dates: { kind: 'today' } }, { now })).toEqual(['run-k0']);
+});
+
 test.each([
   ['Friday', NOW, ['run-k1', 'run-k2']],
   ['Sunday', Date.parse('2027-01-10T08:00Z'), ['run-k2']],

@@ -18,6 +18,8 @@ export interface ExploreResult extends Position {
   kennel: DirectoryEntry;
   /** The result's own run in `runs` mode, and the kennel's next matching run in `kennels` mode. */
   run: DirectoryRun | null;
+  /** A copy of `run.date`, so that grouping the list after a pan does not dereference every run. */
+  runDate: string | null;
   status: ResultStatus;
   isFollowed: boolean;
   /** Null without an origin. */
@@ -66,6 +68,7 @@ export function listResults(entries: readonly DirectoryEntry[], query: ResultQue
       lng: position.lng,
       kennel,
       run,
+      runDate: run && run.date,
       status: runStatus ?? statusWithoutRun,
       isFollowed: followedIds.has(kennel.id),
       distanceM: origin && getDistanceM(origin, position),
@@ -75,7 +78,7 @@ export function listResults(entries: readonly DirectoryEntry[], query: ResultQue
   function listKennelResults(kennel: DirectoryEntry): ExploreResult[] {
     if (filters.isFollowedOnly && !followedIds.has(kennel.id)) return [];
     if (filters.isActiveOnly && !isActive(kennel, now)) return [];
-    const runs = listPostedRuns(kennel, now).filter(matchesRun);
+    const runs = listPostedRuns(kennel, now).filter((run) => matchesRun(run, kennel));
     if (runs.length > 0)
       return (mode === 'runs' ? runs : runs.slice(0, 1)).map((run) => createResult(kennel, run));
     const isIncluded = statusWithoutRun === 'usual' ? matchesSchedule(kennel) : mode === 'kennels';

@@ -1,5 +1,5 @@
 import { type Cluster, clusterItems } from '@packhorn/domain/explore/clusters';
-import { countUsualResults, formatResultCount } from '@packhorn/domain/explore/result-rows';
+import { formatCounts } from '@packhorn/domain/explore/result-rows';
 import {
   type ExploreResult,
   RESULT_STATUSES,
@@ -51,15 +51,25 @@ function filterByBounds(results: readonly ExploreResult[], bounds: Bounds): Expl
   );
 }
 
+/** One pass, because a pin can hold thousands of results. */
+function summarizeResults(results: readonly ExploreResult[]) {
+  const statusCounts: Record<ResultStatus, number> = { live: 0, posted: 0, listed: 0, usual: 0 };
+  let isFollowed = false;
+  for (const result of results) {
+    statusCounts[result.status]++;
+    isFollowed ||= result.isFollowed;
+  }
+  return { statusCounts, isFollowed };
+}
+
 function toPin(cluster: Cluster<ExploreResult>, mode: ResultMode): ResultScenePin {
   const { id, lat, lng, members } = cluster;
-  const statusIndex = RESULT_STATUSES.findIndex((status) =>
-    members.some((member) => member.status === status),
-  );
+  const { statusCounts, isFollowed } = summarizeResults(members);
+  const statusIndex = RESULT_STATUSES.findIndex((status) => statusCounts[status] > 0);
   const status = RESULT_STATUSES[statusIndex] ?? 'listed';
-  const isFollowed = members.some((member) => member.isFollowed);
-  const extraUsualCount = status === 'usual' ? 0 : countUsualResults(members);
-  const subject = members.length === 1 ? members[0]?.kennel.name : formatResultCount(members, mode);
+  const extraUsualCount = status === 'usual' ? 0 : statusCounts.usual;
+  const subject =
+    members.length === 1 ? members[0]?.kennel.name : formatCounts(members.length, statusCounts.usual, mode);
   return {
     id,
     position: { lat, lng },

@@ -20,10 +20,19 @@ interface DirectoryState {
   error: unknown;
 }
 
+const entriesByShard = new WeakMap<Shard, DirectoryEntry[]>();
+
+/** An update usually replaces one shard, so the others are not decoded again. */
+function getShardEntries(shard: Shard): DirectoryEntry[] {
+  const entries = entriesByShard.get(shard) ?? decodeEntries(shard.entries);
+  entriesByShard.set(shard, entries);
+  return entries;
+}
+
 function decodeShards(shards: Shard[]): DirectoryState {
   return {
     version: shards.map(({ id }) => id).join(),
-    entries: shards.flatMap((shard) => decodeEntries(shard.entries)),
+    entries: shards.flatMap(getShardEntries),
     error: null,
   };
 }

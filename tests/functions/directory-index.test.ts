@@ -81,6 +81,13 @@ test('a shard splits when it passes the byte limit', async () => {
   expect((await readIndexShards(db)).map((shard) => shard.length)).toEqual([2, 2]);
 });
 
+test('a rebuild publishes more shards than one commit takes', async () => {
+  const name = 'x'.repeat(MAX_SHARD_BYTES / 2);
+  await Promise.all(Array.from({ length: 6 }, () => factory.createKennel({ name })));
+  await rebuildIndex(db);
+  expect((await readIndexShards(db)).map((shard) => shard.length)).toEqual([1, 1, 1, 1, 1, 1]);
+});
+
 test.each([{ title: 7 }, { tz: 'Mars/Olympus' }])(
   'a run with %j is omitted from its entry',
   async (fields) => {

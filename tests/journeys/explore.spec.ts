@@ -144,6 +144,12 @@ test("a start on the kennel's trail map opens its run", async ({ openDevice }) =
   await expect(page).toHaveURL(`/run/${run.id}`);
 });
 
+test('an invalid invite leads to entering another', async ({ openDevice }) => {
+  const page = await openDevice({ user: await factory.createUser(), path: '/invite/abcdefgh' });
+  await pressButton(page, 'Enter another invite');
+  await expect(page).toHaveURL('/invite');
+});
+
 test('a run offers a calendar file', async ({ openDevice }) => {
   const { id: kennelId } = await factory.createKennel();
   const run = await factory.createRun({ kennelId, startAt: Date.parse('2047-01-08T17:30Z') });

@@ -25,7 +25,7 @@ export interface DayMatcher {
 const toDayNumber = (date: string) => Date.parse(date) / DAY_MS;
 const getWeekday = (dayNumber: number) => (dayNumber + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
 
-/** An older phone lacks recent zones, such as Europe/Kyiv. Solar time at `lng` then stands in for the zone. */
+/** Falls back to solar time at `lng`, so that one zone unknown to the phone does not break the whole list. */
 function getLocalDay(now: number, timeZone: string, lng: number): number {
   try {
     return toDayNumber(getWallClock(now, timeZone).date);

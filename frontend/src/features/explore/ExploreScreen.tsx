@@ -123,11 +123,11 @@ function ExploreContent({ isTab }: { isTab: boolean }) {
 
 export function ExploreScreen({ isTab }: { isTab: boolean }) {
   // The saved view belongs to a user, so it cannot be read before the session is known.
-  const isRestored = useSession((session) => session.isRestored);
+  const isUserKnown = useSession(({ isRestored, userId }) => isRestored || userId !== null);
   // Not a `Screen`: its keyboard avoidance would shrink the map just when a chosen place is fitted into it.
   return (
     <SafeAreaView edges={isTab ? ['top', 'left', 'right'] : undefined} style={styles.page}>
-      {isRestored ? <ExploreContent isTab={isTab} /> : <LoadingState message="Starting Packhorn…" />}
+      {isUserKnown ? <ExploreContent isTab={isTab} /> : <LoadingState message="Starting Packhorn…" />}
     </SafeAreaView>
   );
 }

@@ -1,7 +1,7 @@
 import { ACTIVE_WINDOW_DAYS } from '@packhorn/domain/directory/entry';
 import { NO_FILTERS } from '@packhorn/domain/explore/filters';
-import { formatResultCount } from '@packhorn/domain/explore/result-rows';
-import type { ExploreResult } from '@packhorn/domain/explore/results';
+import { formatCounts } from '@packhorn/domain/explore/result-rows';
+import type { ExploreResult, ResultMode } from '@packhorn/domain/explore/results';
 import { METRES_PER_UNIT } from '@packhorn/domain/text/distance';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -80,6 +80,13 @@ function DistanceField({ explore }: { explore: Explore }) {
   );
 }
 
+/** Kennels that only usually run on the chosen days are counted when there is nothing else. */
+function formatSubmitLabel(results: ExploreResult[], mode: ResultMode): string {
+  const matchCount = results.filter(({ status }) => status !== 'usual').length;
+  const hasOnlyUsualKennels = matchCount === 0 && results.length > 0;
+  return `Show ${hasOnlyUsualKennels ? formatCounts(results.length, 0, 'kennels') : formatCounts(matchCount, 0, mode)}`;
+}
+
 interface Props {
   explore: Explore;
   visibleResults: ExploreResult[];
@@ -90,11 +97,7 @@ export function FilterSheet({ explore, visibleResults, onClose }: Props) {
   const footer = (
     <View style={styles.row}>
       <Button variant="neutral" label="Reset" onPress={() => explore.updateFilters(NO_FILTERS)} />
-      <Button
-        label={`Show ${formatResultCount(visibleResults, explore.mode)}`}
-        onPress={onClose}
-        style={styles.fill}
-      />
+      <Button label={formatSubmitLabel(visibleResults, explore.mode)} onPress={onClose} style={styles.fill} />
     </View>
   );
   return (

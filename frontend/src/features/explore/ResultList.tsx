@@ -93,7 +93,12 @@ export function ResultList({ explore, results }: { explore: Explore; results: Ex
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  content: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+    backgroundColor: palette.card,
+  },
   nearest: { gap: space.sm },
   dayHeading: { paddingTop: space.xs },
   section: {

@@ -8,6 +8,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
+import { describeError, isPermanentRefusal } from '@/platform/errors';
 import { callApi } from '@/platform/firebase/call-api';
 import { useAction } from '@/platform/use-action';
 import { KennelLoader } from './KennelLoader';
@@ -37,9 +38,15 @@ function Invitation({ kennel, code }: { kennel: Kennel; code: string }) {
 
 export function AcceptInviteScreen({ code }: { code: string }) {
   const [kennelId, setKennelId] = useState<string | null>(null);
-  const findInvite = useAction(async () =>
-    setKennelId((await callApi(findInviteEndpoint, { code })).kennelId),
-  );
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const findInvite = useAction(async () => {
+    try {
+      setKennelId((await callApi(findInviteEndpoint, { code })).kennelId);
+    } catch (error) {
+      if (!isPermanentRefusal(error)) throw error;
+      setRefusalMessage(describeError(error));
+    }
+  });
   const findInviteOnMount = useEffectEvent(findInvite.run);
   useEffect(() => void findInviteOnMount(), []);
 
@@ -49,18 +56,14 @@ export function AcceptInviteScreen({ code }: { code: string }) {
         {(kennel) => <Invitation kennel={kennel} code={code} />}
       </KennelLoader>
     );
+  const errorMessage = refusalMessage ?? findInvite.errorMessage;
+  const action = refusalMessage
+    ? { label: 'Enter another invite', onPress: () => router.replace('/invite') }
+    : { label: 'Retry', onPress: findInvite.run };
   return (
     <Screen title="Invite">
-      {findInvite.errorMessage ? (
-        <>
-          <EmptyState
-            icon="ticket"
-            title="Can't open this invite"
-            message={findInvite.errorMessage}
-            action={{ label: 'Retry', onPress: findInvite.run }}
-          />
-          <Button variant="link" label="Enter another invite" onPress={() => router.replace('/invite')} />
-        </>
+      {errorMessage ? (
+        <EmptyState icon="ticket" title="Can't open this invite" message={errorMessage} action={action} />
       ) : (
         <LoadingState message="Opening the invite…" />
       )}

@@ -46,11 +46,11 @@ function SignedInSections({ kennel }: { kennel: Kennel }) {
   return (
     <>
       <KennelSummary kennel={kennel} lastRunAt={pastRuns.data?.[0]?.startAt ?? null} />
+      <KennelOfficerCard kennel={kennel} />
       <UpcomingRuns
         runs={upcomingRuns}
         renderRun={(run) => <RunCard key={run.id} run={run} kennelName={undefined} />}
       />
-      <KennelOfficerCard kennel={kennel} />
       <ListingAdminCard kennelId={kennel.id} />
       <ContactSections kennel={kennel} />
       <KennelClubCard kennel={kennel} />

@@ -30,9 +30,7 @@ export function UpcomingRuns<T>({
       <RemoteView remote={runs} subject="runs">
         {(list) => (
           <>
-            {list.length === 0 && (
-              <Text color="textMuted">No run is posted. Follow the kennel to see its next one in Runs.</Text>
-            )}
+            {list.length === 0 && <Text color="textMuted">No run is posted yet.</Text>}
             {(isExpanded ? list : list.slice(0, COLLAPSED_RUN_COUNT)).map(renderRun)}
             {!isExpanded && list.length > COLLAPSED_RUN_COUNT && (
               <Button

@@ -58,7 +58,7 @@ export function buildGazetteer(places: SourcePlace[]): GazetteerData {
     return JSON.stringify(bounds ? [...row, [bounds.south, bounds.west, bounds.north, bounds.east]] : row);
   });
   return {
-    rows: escapeNonAscii(rows.join('\n')),
+    placeRows: escapeNonAscii(rows.join('\n')),
     areaNames: buildNameIndex(places, ({ kind }) => kind !== 'city'),
     asciiCityNames: buildNameIndex(places, ({ kind }, key) => kind === 'city' && isAscii(key)),
     nonAsciiCityNames: buildNameIndex(places, ({ kind }, key) => kind === 'city' && !isAscii(key)),

@@ -26,7 +26,7 @@ export type PlaceRow = [
  */
 export interface GazetteerData {
   /** One JSON `PlaceRow` a line, by descending weight. */
-  rows: string;
+  placeRows: string;
   /** The postings of these four are from `encodeNamePosting`. */
   areaNames: TermIndex;
   asciiCityNames: TermIndex;
@@ -43,7 +43,7 @@ export interface GazetteerEntry {
   areaIndexes: number[];
 }
 
-export interface Gazetteer extends Omit<GazetteerData, 'rows'> {
+export interface Gazetteer extends Omit<GazetteerData, 'placeRows'> {
   rowCount: number;
   getEntry(rowIndex: number): GazetteerEntry;
 }
@@ -57,8 +57,8 @@ export const getCityNameIndex = (gazetteer: Gazetteer, key: string): TermIndex =
   isAscii(key) ? gazetteer.asciiCityNames : gazetteer.nonAsciiCityNames;
 
 /** Rows are parsed on first use, so opening the gazetteer costs one string split. */
-export function createGazetteer({ rows, ...indexes }: GazetteerData): Gazetteer {
-  const lines = rows.split('\n');
+export function createGazetteer({ placeRows, ...indexes }: GazetteerData): Gazetteer {
+  const lines = placeRows.split('\n');
   const entriesByIndex = new Map<number, GazetteerEntry>();
 
   function parseEntry(rowIndex: number): GazetteerEntry {

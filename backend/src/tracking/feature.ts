@@ -2,6 +2,7 @@ import { runSchema } from '@packhorn/domain/runs/run';
 import { deleteTrackEndpoint } from '@packhorn/domain/tracking/endpoints';
 import { trackChunkSchema } from '@packhorn/domain/tracking/track-chunk';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { updatePhotoVisibility } from '../photos/photo-visibility';
 import { createHandler } from '../platform/api';
 import { parseDocument } from '../platform/documents';
 import type { BackendFeature } from '../platform/feature';
@@ -34,8 +35,10 @@ export const trackingFeature: BackendFeature = {
       const before = parseDocument(event.data?.before, runSchema)?.concealedHareIds ?? [];
       const after = parseDocument(event.data?.after, runSchema)?.concealedHareIds ?? [];
       const changedIds = [...before, ...after].filter((id) => before.includes(id) !== after.includes(id));
-      for (const hareId of changedIds)
+      for (const hareId of changedIds) {
         await updateTrackVisibility(getContext().db, event.params.runId, hareId);
+        await updatePhotoVisibility(getContext().db, event.params.runId, hareId);
+      }
     }),
   }),
 };

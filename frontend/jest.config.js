@@ -22,4 +22,4 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/set-up.ts'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000, maxWorkers: 2 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

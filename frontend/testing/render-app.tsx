@@ -44,8 +44,8 @@ export function renderSignedIn(element) {
   );
 }
 
-/** A map draws nothing until it has been measured. */
+/** A map, or the TV view around one, draws nothing until it has been measured. */
 export function layOutMaps() {
-  for (const map of screen.queryAllByTestId('map'))
+  for (const map of screen.queryAllByTestId(/^(map|tv-view)$/))
     fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
 }

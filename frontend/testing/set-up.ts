@@ -20,3 +20,15 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: jest.fn(),
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// Only the native dialog modules are replaced, so the date picker's own JavaScript runs.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const { openPickerDialog } = require('./fakes/android-date-picker');
+  return {
+    ...registry,
+    getEnforcing: (name) =>
+      /(Date|Time)Picker$/.test(name) ? { open: openPickerDialog } : registry.getEnforcing(name),
+  };
+});

@@ -77,7 +77,12 @@ test('an upload that gets a 500 and then a 200 is stored once', async () => {
     },
   );
   for (const operation of [checkIn, buildCashPayment(checkIn)])
-    sender.enqueue(operation.type, { runId: run.id, operation });
+    sender.enqueue(operation.type, {
+      runId: run.id,
+      officerId: officer.id,
+      description: operation.type,
+      operation,
+    });
 
   await sender.flush();
   await sender.flush();

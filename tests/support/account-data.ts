@@ -45,7 +45,7 @@ async function addPositions(user, run) {
   await factory.saveDocument(`runs/${run.id}/trailLines`, line);
   await factory.saveDocument(
     `runs/${run.id}/uncoveredLines`,
-    buildUncoveredLine(line, undefined, 100, Date.now()),
+    buildUncoveredLine(line, undefined, [{ startM: 0, endM: 100 }], Date.now()),
   );
 
   // A track that starts too far from a run stays private.

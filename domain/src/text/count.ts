@@ -1,3 +1,5 @@
+const numberFormat = new Intl.NumberFormat('en-GB');
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${numberFormat.format(count)} ${count === 1 ? singular : plural}`;
 }

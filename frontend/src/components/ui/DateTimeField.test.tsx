@@ -1,20 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { openPickerDialog } from '../../../testing/fakes/android-date-picker';
 import { DateTimeField } from './DateTimeField';
-
-const mockOpenDialog = jest.fn();
-
-// Only Android's native dialog modules are replaced, so the library's JavaScript runs on both platforms.
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  return {
-    ...registry,
-    getEnforcing: (name) =>
-      /(Date|Time)Picker$/.test(name)
-        ? { open: (options) => mockOpenDialog(options) }
-        : registry.getEnforcing(name),
-  };
-});
 
 /** Returns the instant and the time zone that the native picker was given. */
 function pickTimestamp(mode, timestamp) {
@@ -23,9 +10,9 @@ function pickTimestamp(mode, timestamp) {
     fireEvent(field, 'change', { nativeEvent: { timestamp, utcOffset: 0 } });
     return { date: new Date(field.props.date), timeZone: field.props.timeZoneName };
   }
-  mockOpenDialog.mockResolvedValue({ action: `${mode}SetAction`, timestamp, utcOffset: 0 });
+  openPickerDialog.mockResolvedValue({ action: `${mode}SetAction`, timestamp, utcOffset: 0 });
   fireEvent.press(field);
-  const [{ value, timeZoneName }] = mockOpenDialog.mock.lastCall;
+  const [{ value, timeZoneName }] = openPickerDialog.mock.lastCall;
   return { date: new Date(value), timeZone: timeZoneName };
 }
 

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
+import { z } from 'zod';
 import { flushOutbox, getLaneSender, registerLanes } from '@/platform/outbox/outbox';
 import { createId } from '../../../../dev/seed/builders';
 import { trackPointLane } from '../tracking/track-point-lane';
@@ -17,7 +18,7 @@ vi.mock('@/platform/storage/files', async () => {
 
 let acknowledgeRevealMode;
 const slowMarkLane = { ...markLane, send: () => new Promise((resolve) => (acknowledgeRevealMode = resolve)) };
-const pointLane = { ...trackPointLane, send: vi.fn() };
+const pointLane = { ...trackPointLane, schema: z.object({}), send: vi.fn() };
 registerLanes([pointLane, slowMarkLane]);
 
 /** Queues track points and then a reveal mode while offline, and reconnects. */

@@ -10,6 +10,7 @@ import { createCacheEntry } from '../storage/cache';
 import { fetchQuery, MAX_IN_FILTER_VALUES } from './query-spec';
 
 const MAX_CACHED_DOCUMENTS = 2_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 /**
  * Creates a hook that resolves document ids to documents, for the names in a list.
@@ -53,7 +54,11 @@ export function createDocumentLookup<T extends { id: string }>(collection: strin
     const isOnline = useIsOnline();
     const idList = ids.join(',');
     useEffect(() => {
-      void loadDocuments(userId, isOnline && idList ? idList.split(',') : []);
+      const loadMissing = () => void loadDocuments(userId, isOnline && idList ? idList.split(',') : []);
+      loadMissing();
+      // A request can fail while the network still counts as connected.
+      const retryTimer = setInterval(loadMissing, RETRY_INTERVAL_MS);
+      return () => clearInterval(retryTimer);
     }, [userId, idList, isOnline]);
     return useDocuments();
   };

@@ -95,7 +95,9 @@ export function TrackingNotice(context: PackContext) {
   const session = useTrackingSession(run.id);
   const status = getRunStatus(run, now);
 
-  if (status === 'finished' || status === 'cancelled') return null;
+  if (status === 'finished' || status === 'cancelled') {
+    return <Banner icon="flag" title={describeClosedTracking(run, now)} />;
+  }
   if (permission?.isGranted === false) {
     return (
       <Banner

@@ -63,6 +63,12 @@ describe('controls', () => {
     expect(screen.getByText('Start tracking to join the pack')).toBeOnTheScreen();
   });
 
+  test('a finished run says why tracking is closed', async () => {
+    run = { ...run, finishedAt: run.startAt };
+    await renderControls();
+    expect(screen.getByText('This run is over.')).toBeOnTheScreen();
+  });
+
   test('a denied permission shows a prompt', async () => {
     locationSystem.promptResults.foreground = 'denied';
     await pressStart();

@@ -4,6 +4,7 @@ import { prepareMapData } from '../map/prepare-map-data';
 import { listModuleNames, loadModule } from '../modules';
 import { type AdminClient, connectAdmin } from '../servers/clients';
 import type { Environment } from '../servers/environment';
+import { setTriggersEnabled } from '../servers/triggers';
 import { createFactory, type Factory } from './factory';
 
 const STEP_DIRECTORY = path.join(__dirname, 'steps');
@@ -25,11 +26,11 @@ export async function seedDemo(environment: Environment): Promise<void> {
     now: Date.now(),
   };
 
-  await fetch(`${environment.urls.hub}/functions/disableBackgroundTriggers`, { method: 'PUT' });
+  await setTriggersEnabled(environment, false);
   for (const name of listModuleNames(STEP_DIRECTORY)) {
     await loadModule<{ runSeedStep(context: SeedContext): Promise<void> }>(STEP_DIRECTORY, name).runSeedStep(
       context,
     );
   }
-  await fetch(`${environment.urls.hub}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  await setTriggersEnabled(environment, true);
 }

@@ -137,6 +137,7 @@ test('a lost hasher has the hidden trail until they are found', async ({ openDev
   await getButton(page, 'Send alert').click();
   await expect(getDrawnLines(page)).toHaveCount(1);
   await expect(getButton(page, 'Check, official')).toBeAttached();
+  await expect(page.getByText("Hidden trail shown while you're lost")).toBeVisible();
 
   await getButton(page, "I'm found").click();
   await expect(getDrawnLines(page)).toHaveCount(0);

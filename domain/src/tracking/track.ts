@@ -1,4 +1,3 @@
-import { groupBy } from '../collections';
 import type { Position } from '../geo/position';
 import { advanceOdometer, continuesSegment, createOdometer } from './odometer';
 import { isAtFinish } from './on-inn';
@@ -27,14 +26,6 @@ export function buildTrack(points: readonly TrackPoint[]): Track {
 
 export function buildTrackFromChunks(chunks: readonly TrackChunk[]): Track {
   return buildTrack(chunks.flatMap(decodeChunk));
-}
-
-export function buildTracksByUser(chunks: readonly TrackChunk[]): Map<string, Track> {
-  const tracks = new Map<string, Track>();
-  for (const [userId, userChunks] of groupBy(chunks, (chunk) => chunk.userId)) {
-    tracks.set(userId, buildTrackFromChunks(userChunks));
-  }
-  return tracks;
 }
 
 /** The time that the segments cover, which excludes gaps. */

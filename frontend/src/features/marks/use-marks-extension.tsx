@@ -8,6 +8,7 @@ import { useNow } from '@/platform/clock';
 import { reportError } from '@/platform/crash-reports';
 import { useUserId } from '@/platform/session';
 import type { PackContext, PackExtension } from '../pack/pack-extension';
+import { StatusPill } from '../pack/StatusPill';
 import { ChalkTalkSheet } from '../symbols/ChalkTalkSheet';
 import { stopTracking } from '../tracking/tracking-session';
 import { useTrackedRunId } from '../tracking/use-tracked-run-id';
@@ -82,6 +83,7 @@ export function useMarksExtension({ run, isInPack, fix, viewport, closeMenu }: P
           onInspect={tools.inspectGroup}
           onOpenChalkTalk={() => setIsChalkTalkOpen(true)}
         />
+        {trail.isShownWhileLost && <StatusPill icon="eye" text="Hidden trail shown while you're lost" />}
       </>
     ),
     menuRows: isInPack && (

@@ -39,6 +39,8 @@ export interface TrailView {
   symbols: MarkSymbol[];
   linesStatus: Remote<unknown>['status'];
   access: TrailAccess;
+  /** Whether `access` is `all` only because the user has an open lost alert. */
+  isShownWhileLost: boolean;
   revealMode: RevealMode;
   remainingMarkCount: number;
   unsentCount: number;
@@ -69,7 +71,12 @@ function useConcealedHareRelease(run: Run, isInPack: boolean, now: number): void
   }, [isDue, run.id]);
 }
 
-function useTrailAccess(run: Run, revealMode: RevealMode, isInPack: boolean, now: number): TrailAccess {
+function useTrailAccess(
+  run: Run,
+  revealMode: RevealMode,
+  isInPack: boolean,
+  now: number,
+): Pick<TrailView, 'access' | 'isShownWhileLost'> {
   const userId = useUserId();
   const access = run.hareIds.includes(userId) ? 'all' : getTrailAccess(run, revealMode, now);
   const lostAlert = useDocument(
@@ -78,7 +85,8 @@ function useTrailAccess(run: Run, revealMode: RevealMode, isInPack: boolean, now
       : null,
     { cacheKey: `trail-lost-alert-${run.id}` },
   ).data;
-  return lostAlert?.resolved === false ? 'all' : access;
+  const isShownWhileLost = lostAlert?.resolved === false;
+  return { access: isShownWhileLost ? 'all' : access, isShownWhileLost };
 }
 
 /** Outside the pack it holds only the user's own unsent marks. */
@@ -91,7 +99,7 @@ export function useVisibleTrail(run: Run): TrailView {
     cacheKey: `trail-state-${run.id}`,
   }).data;
   const storedRevealMode = state?.revealMode ?? (run.concealedHareIds.length > 0 ? 'afterRun' : 'now');
-  const access = useTrailAccess(run, storedRevealMode, isInPack, now);
+  const { access, isShownWhileLost } = useTrailAccess(run, storedRevealMode, isInPack, now);
 
   // Every level of access shares one cache key, so losing access also overwrites the copy on disk.
   const storedMarks = useQuery(isInPack ? listMarkSpecs(run.id, access) : null, {
@@ -117,6 +125,7 @@ export function useVisibleTrail(run: Run): TrailView {
     symbols,
     linesStatus: storedLines.status,
     access,
+    isShownWhileLost,
     revealMode: changes.find((change) => change.kind === 'setRevealMode')?.revealMode ?? storedRevealMode,
     remainingMarkCount: state?.isAtMarkLimit ? 0 : Math.max(0, MAX_MARKS_PER_RUN - marks.length),
     unsentCount: changes.length,

@@ -10,9 +10,11 @@ export function createFirebaseClient(
   appName?: string,
 ): FirebaseClient {
   const app = initializeApp(options, appName);
+  // Auth comes first, or a call made in the same tick would carry no token.
+  const auth = initializeAuth(app, { persistence });
   const functions = getFunctions(app);
   return {
-    auth: initializeAuth(app, { persistence }),
+    auth,
     db: getFirestore(app),
     functions,
     functionsUrl: `https://${functions.region}-${options.projectId}.cloudfunctions.net`,

@@ -7,25 +7,36 @@ import { PROJECT_ID } from '../addresses';
 import { devAddresses } from '../client/dev-addresses';
 import { TEST_CARD_COLLECTION, TEST_CARDS, type TestCard } from '../test-cards';
 
+const DOCUMENTS_PATH = `projects/${PROJECT_ID}/databases/(default)/documents`;
+
+const getDocumentName = (userId: string) => `${DOCUMENTS_PATH}/${TEST_CARD_COLLECTION}/${userId}`;
+
 /** The product's rules know nothing of test cards, so this uses the emulator's admin REST access. */
-async function requestTestCard(userId: string, init?: RequestInit): Promise<TestCard> {
-  const documentsUrl = `${devAddresses.urls.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(`${documentsUrl}/${TEST_CARD_COLLECTION}/${userId}`, {
-    ...init,
+async function callEmulator(method: 'batchGet' | 'commit', body: object) {
+  const response = await fetch(`${devAddresses.urls.firestore}/v1/${DOCUMENTS_PATH}:${method}`, {
+    method: 'POST',
+    body: JSON.stringify(body),
     headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
   });
-  return response.ok ? (await response.json()).fields.card.stringValue : 'accepting';
+  if (!response.ok) throw new Error(`${method} failed with status ${response.status}.`);
+  return response.json();
+}
+
+async function readTestCard(userId: string): Promise<TestCard> {
+  const [{ found }] = await callEmulator('batchGet', { documents: [getDocumentName(userId)] });
+  return found?.fields.card.stringValue ?? 'accepting';
 }
 
 export function TestCardField() {
   const userId = useSession((session) => session.userId);
   const [card, setCard] = useState<TestCard | null>(null);
   const selectCard = useAction(async (officerId: string, stringValue: TestCard) => {
-    const body = JSON.stringify({ fields: { card: { stringValue } } });
-    setCard(await requestTestCard(officerId, { method: 'PATCH', body }));
+    const update = { name: getDocumentName(officerId), fields: { card: { stringValue } } };
+    await callEmulator('commit', { writes: [{ update }] });
+    setCard(stringValue);
   });
   useEffect(() => {
-    if (userId) requestTestCard(userId).then(setCard, () => setCard(null));
+    if (userId) readTestCard(userId).then(setCard, () => setCard(null));
   }, [userId]);
 
   if (!userId || !card) return null;

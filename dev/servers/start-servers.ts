@@ -9,7 +9,7 @@ import { type Environment, ROOT_DIRECTORY } from './environment';
 import { exportHostedPages } from './hosted-pages';
 import { startNotificationRelay } from './notification-relay';
 import { checkPrerequisites } from './prerequisites';
-import { serveExportedApp, startDevServer } from './web-app';
+import { compileWebBundle, serveExportedApp, startDevServer } from './web-app';
 
 export interface ServerOptions {
   /** `reloading` is Metro, `exported` is an optimised bundle, and `none` is the backend alone. */
@@ -53,6 +53,7 @@ async function startApp(
   const devServer = startDevServer(environment);
   stopFunctions.push(devServer.stop);
   await devServer.waitForOutput('Waiting on');
+  await compileWebBundle(environment);
 }
 
 /** Starts the emulators, the mail inbox, the local push service and the app. Resolves to the function that stops them. */

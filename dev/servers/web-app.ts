@@ -20,6 +20,13 @@ export function startDevServer({ ports, workDirectory }: Environment): ManagedPr
   );
 }
 
+/** Requests the web bundle once, so that the first visit does not wait on a blank page for Metro. */
+export async function compileWebBundle({ urls }: Environment): Promise<void> {
+  const html = await (await fetch(urls.app)).text();
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(html) ?? [];
+  await (await fetch(`${urls.app}${bundlePath}`)).arrayBuffer();
+}
+
 /** Exports the dev entry as an optimised web bundle and serves it. Resolves to the function that stops serving. */
 export async function serveExportedApp({ host, ports, workDirectory }: Environment): Promise<() => void> {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/dist', String(ports.app));

@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+// A first render compiles its modules, which takes seconds on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));
 jest.mock('expo-secure-store', () => require('./fakes/expo-secure-store'));

@@ -48,7 +48,7 @@ async function pressButton(name) {
 
 async function openEditor(sourceButtonName) {
   await pressButton(sourceButtonName);
-  await screen.findByText('New photo', {}, { timeout: 10_000 });
+  await screen.findByText('New photo');
 }
 
 async function postPhoto(sourceButtonName) {

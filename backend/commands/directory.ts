@@ -42,35 +42,37 @@ function parseCommandLine() {
 }
 
 /** Valid rows are imported even when others are not; the exit code then is 1. */
-async function runImport(file: string, connect: (() => Firestore) | null): Promise<void> {
+async function runImport(file: string, connectDatabase: (() => Firestore) | null): Promise<void> {
   // npm runs scripts in the repository's root; a relative path is meant from where the operator stands.
   const rows = readTable(path.resolve(process.env.INIT_CWD ?? '.', file));
   const { listings, rowErrors } = parseListings(loadGazetteer(), rows);
   for (const message of rowErrors) console.error(message);
   if (rowErrors.length > 0) process.exitCode = 1;
   printJson(
-    connect ? { ...(await importListings(connect(), listings)), invalid: rowErrors.length } : listings,
+    connectDatabase
+      ? { ...(await importListings(connectDatabase(), listings)), invalid: rowErrors.length }
+      : listings,
   );
 }
 
 async function runDirectoryCommand(): Promise<void> {
   const { values, positionals } = parseCommandLine();
   const [command, argument, ...extraArguments] = positionals;
-  const connect = () =>
+  const connectDatabase = () =>
     connectToFirestore(values.project, values.emulator ?? process.env.FIRESTORE_EMULATOR_HOST);
   if (extraArguments.length > 0 || (values['dry-run'] && command !== 'import')) throw new UserError(USAGE);
 
-  if (command === 'claims') return printJson(await listClaims(connect()));
-  if (command === 'reports') return printJson(await listReports(connect()));
-  if (command === 'reindex') return rebuildIndex(connect());
+  if (command === 'claims') return printJson(await listClaims(connectDatabase()));
+  if (command === 'reports') return printJson(await listReports(connectDatabase()));
+  if (command === 'reindex') return rebuildIndex(connectDatabase());
   if (!argument) throw new UserError(USAGE);
-  if (command === 'import') return runImport(argument, values['dry-run'] ? null : connect);
+  if (command === 'import') return runImport(argument, values['dry-run'] ? null : connectDatabase);
   if (argument.includes('/')) throw new UserError(`"${argument}" is not an id.`);
-  if (command === 'approve') return approveClaim(connect(), argument);
-  if (command === 'reject') return rejectClaim(connect(), argument);
-  if (command === 'dismiss') return dismissReport(connect(), argument);
-  if (command === 'take-down') return removeReportedContent(connect(), argument);
-  if (command === 'remove') return removeListing(connect(), argument, { isForced: values.force });
+  if (command === 'approve') return approveClaim(connectDatabase(), argument);
+  if (command === 'reject') return rejectClaim(connectDatabase(), argument);
+  if (command === 'dismiss') return dismissReport(connectDatabase(), argument);
+  if (command === 'take-down') return removeReportedContent(connectDatabase(), argument);
+  if (command === 'remove') return removeListing(connectDatabase(), argument, { isForced: values.force });
   throw new UserError(USAGE);
 }
 

@@ -5,8 +5,8 @@ import { isSimulatedOffline } from './dev-settings';
 export const devNetwork: NetworkMonitor = {
   isConnected: async () => !isSimulatedOffline.get() && deviceNetwork.isConnected(),
   subscribe(onChange) {
-    const notify = () => void devNetwork.isConnected().then(onChange);
-    deviceNetwork.subscribe(notify);
-    isSimulatedOffline.subscribe(notify);
+    const notifyChange = () => void devNetwork.isConnected().then(onChange);
+    deviceNetwork.subscribe(notifyChange);
+    isSimulatedOffline.subscribe(notifyChange);
   },
 };

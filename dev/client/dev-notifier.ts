@@ -15,14 +15,14 @@ export const devNotifier: Pick<Notifier, 'register'> = {
     let socket: WebSocket;
     let reconnectTimer: ReturnType<typeof setTimeout>;
 
-    function connect(): void {
+    function connectSocket(): void {
       socket = new WebSocket(`ws://${devAddresses.host}:${devAddresses.ports.notifications}/${userId}`);
       socket.onmessage = ({ data }) =>
         useLatestNotification.setState(notificationPayloadSchema.parse(JSON.parse(data)), true);
-      socket.onclose = () => (reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS));
+      socket.onclose = () => (reconnectTimer = setTimeout(connectSocket, RECONNECT_DELAY_MS));
     }
 
-    connect();
+    connectSocket();
     return () => {
       clearTimeout(reconnectTimer);
       socket.onclose = null;

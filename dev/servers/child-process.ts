@@ -54,12 +54,12 @@ export function startProcess(
     if (child.pid && !hasExited()) killProcess(-child.pid, signal);
   };
   let adoptedPid: number | undefined;
-  const interrupt = () => {
+  const interruptProcess = () => {
     if (adoptedPid && !hasExited()) killProcess(adoptedPid, 'SIGKILL');
     signalGroup(adoptedPid ? 'SIGKILL' : 'SIGINT');
   };
-  process.once('exit', interrupt);
-  child.once('exit', () => process.off('exit', interrupt));
+  process.once('exit', interruptProcess);
+  child.once('exit', () => process.off('exit', interruptProcess));
 
   return {
     async waitForOutput(text) {
@@ -77,7 +77,7 @@ export function startProcess(
       adoptedPid = pid;
     },
     async stop() {
-      interrupt();
+      interruptProcess();
       const timer = setTimeout(signalGroup, STOP_TIMEOUT_MS, 'SIGKILL');
       await exit;
       clearTimeout(timer);

@@ -32,35 +32,35 @@ describe.each([
   ['track points', (db) => db.collection('runs/run/trackPoints').get()],
   ['the pack list', (db) => db.collection('runs/run/packMembers').get()],
   ['the pack document', (db) => db.doc('runs/run/live/pack').get()],
-])('reading %s', (_name, read) => {
+])('reading %s', (_name, readAs) => {
   test.each(['member', 'hare', 'tracker', 'checkedIn'])('%s is allowed', (userId) =>
-    assertSucceeds(read(getDatabase(userId))),
+    assertSucceeds(readAs(getDatabase(userId))),
   );
 
   test.each(['going', 'follower', 'selfMarked', 'stranger', 'barred', null])('%s is refused', (userId) =>
-    assertFails(read(getDatabase(userId))),
+    assertFails(readAs(getDatabase(userId))),
   );
 
-  test("the run's TV is allowed", () => assertSucceeds(read(getDatabase('tv', { tvRunId: 'run' }))));
+  test("the run's TV is allowed", () => assertSucceeds(readAs(getDatabase('tv', { tvRunId: 'run' }))));
 
-  test("another run's TV is refused", () => assertFails(read(getDatabase('tv', { tvRunId: 'other' }))));
+  test("another run's TV is refused", () => assertFails(readAs(getDatabase('tv', { tvRunId: 'other' }))));
 });
 
 describe('private chunks', () => {
-  const read = (userId) =>
+  const readAs = (userId) =>
     getDatabase(userId).collection('runs/run/privateTrackPoints').where('userId', '==', 'tracker').get();
 
-  test('are read by their owner', () => assertSucceeds(read('tracker')));
+  test('are read by their owner', () => assertSucceeds(readAs('tracker')));
 
-  test.each(['member', 'hare', 'admin', null])('are hidden from %s', (userId) => assertFails(read(userId)));
+  test.each(['member', 'hare', 'admin', null])('are hidden from %s', (userId) => assertFails(readAs(userId)));
 });
 
 describe('a refusal', () => {
-  const read = (userId) => getDatabase(userId).doc('runs/run/trackingRefusals/stranger').get();
+  const readAs = (userId) => getDatabase(userId).doc('runs/run/trackingRefusals/stranger').get();
 
-  test('is read by its subject', () => assertSucceeds(read('stranger')));
+  test('is read by its subject', () => assertSucceeds(readAs('stranger')));
 
-  test.each(['admin', null])('is hidden from %s', (userId) => assertFails(read(userId)));
+  test.each(['admin', null])('is hidden from %s', (userId) => assertFails(readAs(userId)));
 });
 
 describe.each(['packMembers/stranger', 'trackingRefusals/stranger', 'live/pack'])('%s', (path) => {
@@ -75,23 +75,23 @@ const writeChunk = (collection, { id, ...fields }, userId = fields.userId) =>
     .set({ uploadedAt: serverTimestamp(), ...fields });
 
 describe.each(['trackPoints', 'privateTrackPoints'])('writing to %s', (collection) => {
-  const write = (chunk, userId) => writeChunk(collection, chunk, userId);
+  const saveChunk = (chunk, userId) => writeChunk(collection, chunk, userId);
 
   test.each([
     ['creates a chunk', { sequence: 1 }],
     ['extends a chunk', { pointCount: 3 }],
     ['repeats a write', {}],
     ['finishes without a new point', { activity: 'finished' }],
-  ])('the owner %s', (_name, overrides) => assertSucceeds(write(createChunk(overrides))));
+  ])('the owner %s', (_name, overrides) => assertSucceeds(saveChunk(createChunk(overrides))));
 
   test.each(['admin', null])("%s cannot write another's chunk", (userId) =>
-    assertFails(write(createChunk({ pointCount: 3 }), userId)),
+    assertFails(saveChunk(createChunk({ pointCount: 3 }), userId)),
   );
 
   test("a tracker cannot take another's chunk id", () =>
-    assertFails(write(createChunk({ id: 'tracker_launch_1' }, 'hare'))));
+    assertFails(saveChunk(createChunk({ id: 'tracker_launch_1' }, 'hare'))));
 
-  test('a barred tracker is refused', () => assertFails(write(createChunk({}, 'barred'))));
+  test('a barred tracker is refused', () => assertFails(saveChunk(createChunk({}, 'barred'))));
 
   test('the owner cannot delete a chunk directly', () =>
     assertFails(getDatabase('tracker').doc(`runs/run/${collection}/tracker_launch_0`).delete()));
@@ -106,12 +106,12 @@ describe.each(['trackPoints', 'privateTrackPoints'])('writing to %s', (collectio
     ['more than two minutes', { sequence: 1, pointCount: 30 }],
     ['oversized points', { sequence: 1, points: 'x'.repeat(2_001) }],
     ['an impossible battery level', { batteryPercent: 101 }],
-  ])('a chunk with %s is refused', (_name, overrides) => assertFails(write(createChunk(overrides))));
+  ])('a chunk with %s is refused', (_name, overrides) => assertFails(saveChunk(createChunk(overrides))));
 
   async function writeAfterFinish(hoursSinceFinish, offsetFromFinishMs) {
     const finishedAt = Date.now() - hoursSinceFinish * HOUR_MS;
     await seedDocuments({ 'runs/run': { startAt: finishedAt - HOUR_MS, finishedAt } });
-    return write(createChunk({ sequence: 1, startAt: finishedAt + offsetFromFinishMs }));
+    return saveChunk(createChunk({ sequence: 1, startAt: finishedAt + offsetFromFinishMs }));
   }
 
   test('points from before the finish are accepted 47 h after it', () =>

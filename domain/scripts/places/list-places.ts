@@ -83,17 +83,17 @@ function measureArea(
   members: Settlement[],
   capital?: Settlement,
 ) {
-  const sum = (getValue: (member: Settlement) => number) =>
+  const sumValues = (getValue: (member: Settlement) => number) =>
     members.reduce(
       (total, member) =>
         total + getValue(member) * (member.featureCode === 'PPLX' ? 1 : member.population + 1),
       0,
     );
-  const population = sum(() => 1);
+  const population = sumValues(() => 1);
   const baseLng = members[0]?.lng ?? 0;
   const center = {
-    lat: sum(({ lat }) => lat) / population,
-    lng: baseLng + sum(({ lng }) => wrapLongitude(lng - baseLng)) / population,
+    lat: sumValues(({ lat }) => lat) / population,
+    lng: baseLng + sumValues(({ lng }) => wrapLongitude(lng - baseLng)) / population,
   };
   const { lat, lng, country } = members.reduce((nearest, member) =>
     getDistanceM(center, member) < getDistanceM(center, nearest) ? member : nearest,

@@ -17,14 +17,14 @@ const ORIGIN = { lat: 57.7, lng: 11.9, t: Date.UTC(2027, 0, 1) };
 const NOW = ORIGIN.t + 6 * HOUR_MS;
 const FIVE_KM = { seconds: 2_000, speedMps: 2.5 };
 
-function record(fixes) {
+function recordTrack(fixes) {
   const { recorder, chunks, rejections } = recordRun(createRecorder('user', 'launch'), fixes, NOW);
   const track = buildTrackFromChunks(chunks);
   const countRejections = (reason) => rejections.filter((rejection) => rejection === reason).length;
   return { ...track, recorder, chunks, rejections, countRejections, points: track.segments.flat() };
 }
 
-const generate = (...legs) => generateFixes(ORIGIN, legs);
+const generateRun = (...legs) => generateFixes(ORIGIN, legs);
 const shiftNorth = (fix, distanceM) => ({ ...fix, ...getDestination(fix, 0, distanceM) });
 const replaceFixes = (fixes, startIndex, count, replace) =>
   fixes.map((fix, index) => (index >= startIndex && index < startIndex + count ? replace(fix) : fix));
@@ -44,21 +44,23 @@ describe('distance', () => {
   ])('is near the true length of $name', ({ speedMps, accuracy, intervalS, tolerance }) => {
     for (const seed of [11, 12, 13, 14, 15]) {
       const random = createRandom(seed);
-      const exactFixes = generate(...generateTrailLegs(random, speedMps, accuracy));
+      const exactFixes = generateRun(...generateTrailLegs(random, speedMps, accuracy));
       const fixes = addNoise(exactFixes, random).filter((_fix, index) => index % intervalS === 0);
-      expectWithin(record(fixes).distanceM, getPathLengthM(exactFixes), tolerance);
+      expectWithin(recordTrack(fixes).distanceM, getPathLengthM(exactFixes), tolerance);
     }
   });
 
   test('is the same in the last chunk as in the rebuilt track', () => {
     const random = createRandom(1);
-    const { chunks, distanceM } = record(addNoise(generate(...generateTrailLegs(random, 3, 20)), random));
+    const { chunks, distanceM } = recordTrack(
+      addNoise(generateRun(...generateTrailLegs(random, 3, 20)), random),
+    );
     expect(chunks.at(-1).distanceM).toBe(Math.round(distanceM));
   });
 
   test('excludes a gap, which also breaks the line', () => {
-    const { segments, distanceM } = record(
-      generate(FIVE_KM).filter((_fix, index) => index < 800 || index >= 1_200),
+    const { segments, distanceM } = recordTrack(
+      generateRun(FIVE_KM).filter((_fix, index) => index < 800 || index >= 1_200),
     );
     expect(segments).toHaveLength(2);
     expectWithin(distanceM, 4_000, 0.02);
@@ -66,7 +68,7 @@ describe('distance', () => {
 
   test('crosses the antimeridian by the short way', () => {
     const west = { t: ORIGIN.t, lat: -16.8, lng: 179.999, accuracy: 5 };
-    const { distanceM, points } = record([west, { ...west, t: west.t + 60_000, lng: -179.999 }]);
+    const { distanceM, points } = recordTrack([west, { ...west, t: west.t + 60_000, lng: -179.999 }]);
     expect(Math.round(distanceM)).toBe(213);
     expect(Math.abs(getBoundsCenter(getBounds(points)).lng)).toBeCloseTo(180);
   });
@@ -82,8 +84,8 @@ describe('screening', () => {
     ['a fix without a latitude', 'invalid', 1, (fix) => ({ ...fix, lat: NaN })],
     ['fixes with 2,000 m accuracy', 'inaccurate', 5, (fix) => ({ ...fix, accuracy: 2_000 })],
   ])('rejects %s as %s and keeps the rest of the run', (_name, reason, count, replace) => {
-    const { countRejections, distanceM, points } = record(
-      replaceFixes(generate(FIVE_KM), 900, count, replace),
+    const { countRejections, distanceM, points } = recordTrack(
+      replaceFixes(generateRun(FIVE_KM), 900, count, replace),
     );
     expect(countRejections(reason)).toBe(count);
     expectWithin(distanceM, 5_000, 0.01);
@@ -91,42 +93,44 @@ describe('screening', () => {
   });
 
   test('never publishes a first fix that is kilometres off', () => {
-    const { points } = record(replaceFixes(generate(FIVE_KM), 0, 1, (fix) => shiftNorth(fix, 3_000)));
+    const { points } = recordTrack(replaceFixes(generateRun(FIVE_KM), 0, 1, (fix) => shiftNorth(fix, 3_000)));
     expect(getDistanceM(ORIGIN, points[0])).toBeLessThan(5);
   });
 
   test('recovers from several wrong first fixes without counting the jump', () => {
-    const { distanceM } = record(replaceFixes(generate(FIVE_KM), 0, 4, (fix) => shiftNorth(fix, 3_000)));
+    const { distanceM } = recordTrack(
+      replaceFixes(generateRun(FIVE_KM), 0, 4, (fix) => shiftNorth(fix, 3_000)),
+    );
     expectWithin(distanceM, 5_000, 0.01);
   });
 
   test('keeps one of two fixes 4 ms apart', () => {
-    const [first, ...rest] = generate({ seconds: 10, speedMps: 3 });
-    expect(record([first, { ...first, t: first.t + 4 }, ...rest]).countRejections('duplicate')).toBe(1);
+    const [first, ...rest] = generateRun({ seconds: 10, speedMps: 3 });
+    expect(recordTrack([first, { ...first, t: first.t + 4 }, ...rest]).countRejections('duplicate')).toBe(1);
   });
 });
 
 describe('thinning', () => {
   test('keeps a point every 5 s while moving', () => {
-    expect(record(generate({ seconds: 59, speedMps: 3 })).points).toHaveLength(12);
+    expect(recordTrack(generateRun({ seconds: 59, speedMps: 3 })).points).toHaveLength(12);
   });
 
   const generateDrinkStop = (accuracy, hopIntervalS) =>
-    generate({ seconds: 1_200, speedMps: 0, accuracy }).map((fix, index) =>
+    generateRun({ seconds: 1_200, speedMps: 0, accuracy }).map((fix, index) =>
       shiftNorth(fix, 40 * (Math.floor(index / hopIntervalS) % 2)),
     );
 
   test('keeps a point every 30 s at a drink stop', () => {
-    const { points } = record(generateDrinkStop(40, 7));
+    const { points } = recordTrack(generateDrinkStop(40, 7));
     expect(points.filter((point) => point.t > ORIGIN.t + 600_000)).toHaveLength(20);
   });
 
   test.each([1, 7, 60])('adds no distance while fixes hop 40 m every %i s', (hopIntervalS) => {
-    expect(record(generateDrinkStop(40, hopIntervalS)).distanceM).toBe(0);
+    expect(recordTrack(generateDrinkStop(40, hopIntervalS)).distanceM).toBe(0);
   });
 
   test('counts at most the first hop when the reported accuracy is too good', () => {
-    expect(record(generateDrinkStop(5, 1)).distanceM).toBeLessThan(50);
+    expect(recordTrack(generateDrinkStop(5, 1)).distanceM).toBeLessThan(50);
   });
 });
 
@@ -146,13 +150,13 @@ describe('driving', () => {
       [cityBlock, redLight, cityBlock, redLight, cityBlock, { seconds: 600, speedMps: 0 }],
     ],
   ])('a drive home through %s is detected and not published', (_name, legs) => {
-    const fixes = addNoise(generate(FIVE_KM, redLight, ...legs), createRandom(1));
+    const fixes = addNoise(generateRun(FIVE_KM, redLight, ...legs), createRandom(1));
     expect(isDriving(fixes)).toBe(true);
-    expect(getMaxDistanceM(record(fixes).points)).toBeLessThan(5_050);
+    expect(getMaxDistanceM(recordTrack(fixes).points)).toBeLessThan(5_050);
   });
 
   test('a short drive after a bike hash is not published by parking and walking indoors', () => {
-    const fixes = generate(
+    const fixes = generateRun(
       ride,
       redLight,
       { seconds: 100, speedMps: 14 },
@@ -160,22 +164,22 @@ describe('driving', () => {
       parking,
     );
     expect(isDriving(fixes)).toBe(true);
-    expect(getMaxDistanceM(record(fixes).points)).toBeLessThan(3_650);
+    expect(getMaxDistanceM(recordTrack(fixes).points)).toBeLessThan(3_650);
   });
 
   test('a descent followed by a wait is published once the cyclist rides on', () => {
-    const fixes = generate(ride, { seconds: 80, speedMps: 15 }, { seconds: 300, speedMps: 0 }, ride);
-    expectWithin(record(fixes).distanceM, 8_200, 0.02);
+    const fixes = generateRun(ride, { seconds: 80, speedMps: 15 }, { seconds: 300, speedMps: 0 }, ride);
+    expectWithin(recordTrack(fixes).distanceM, 8_200, 0.02);
   });
 
   test('a drive during a gap does not publish its destination', () => {
-    const fixes = generate(FIVE_KM, { seconds: 600, speedMps: 15 }, { seconds: 600, speedMps: 0 });
-    const { points } = record(fixes.filter((_fix, index) => index < 2_000 || index > 2_600));
+    const fixes = generateRun(FIVE_KM, { seconds: 600, speedMps: 15 }, { seconds: 600, speedMps: 0 });
+    const { points } = recordTrack(fixes.filter((_fix, index) => index < 2_000 || index > 2_600));
     expect(getMaxDistanceM(points)).toBeLessThan(5_050);
   });
 
   test('a fast descent on a bike hash is published afterwards', () => {
-    const { distanceM, segments } = record(generate(ride, { seconds: 80, speedMps: 15 }, ride));
+    const { distanceM, segments } = recordTrack(generateRun(ride, { seconds: 80, speedMps: 15 }, ride));
     expect(segments).toHaveLength(1);
     expectWithin(distanceM, 8_200, 0.01);
   });
@@ -198,13 +202,13 @@ describe('for any sequence of fixes', () => {
 
   test('each becomes one point or one rejection', () =>
     assertForAll((fixes) => {
-      const { points, rejections } = record(fixes);
+      const { points, rejections } = recordTrack(fixes);
       expect(points.length + rejections.length).toBe(fixes.length);
     }));
 
   test('the recorder and the rebuilt track agree on the distance', () =>
     assertForAll((fixes) => {
-      const { recorder, distanceM } = record(fixes);
+      const { recorder, distanceM } = recordTrack(fixes);
       expect(recorder.odometer.distanceM).toBeCloseTo(distanceM);
     }));
 
@@ -218,7 +222,7 @@ describe('for any sequence of fixes', () => {
 
   test('chunks stay within the limits of the security rules', () =>
     assertForAll((fixes) => {
-      for (const chunk of record(fixes).chunks) {
+      for (const chunk of recordTrack(fixes).chunks) {
         expect(chunk.endAt - chunk.startAt).toBeLessThan(120_000);
         expect(chunk.points.length).toBeLessThan(TRACK_CHUNK_MAX_LENGTH);
       }

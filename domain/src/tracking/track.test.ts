@@ -10,13 +10,14 @@ import { decodeTrackPoints, encodeTrackPoints } from './track-codec';
 import { fixSchema } from './track-point';
 
 describe('codec', () => {
-  const degrees = (max) => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
+  const createDegreesArbitrary = (max) =>
+    fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
   const pointsArbitrary = fc.array(
     fc.record(
       {
         t: fc.nat(),
-        lat: degrees(90),
-        lng: degrees(180),
+        lat: createDegreesArbitrary(90),
+        lng: createDegreesArbitrary(180),
         accuracy: fc.nat(250),
         startsSegment: fc.constant(true),
       },

@@ -16,7 +16,7 @@ export function useAction<Args extends unknown[]>(
   const [state, setState] = useState({ isPending: false, errorMessage: null as string | null });
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setState({ isPending: true, errorMessage: null });
@@ -31,5 +31,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { ...state, run };
+  return { ...state, run: runAction };
 }

@@ -32,12 +32,17 @@ export function useRequest<T>(load: () => Promise<T>): Remote<T> {
     };
   }, [load, isLoaded, isOnline, attemptCount]);
 
-  function retry(): void {
+  function retryRequest(): void {
     setLastOutcome(null);
     setAttemptCount((count) => count + 1);
   }
 
   if (!outcome) return LOADING_REMOTE;
   if (isLoaded) return { ...LOADING_REMOTE, status: 'ready', data: outcome.data };
-  return { ...LOADING_REMOTE, status: isOnline ? 'error' : 'offline', error: outcome.error, retry };
+  return {
+    ...LOADING_REMOTE,
+    status: isOnline ? 'error' : 'offline',
+    error: outcome.error,
+    retry: retryRequest,
+  };
 }

@@ -43,12 +43,12 @@ export function ConfirmationHost() {
   const confirmation = useOpenConfirmation();
   if (!confirmation) return null;
 
-  const close = (isConfirmed: boolean) => {
+  const closeDialog = (isConfirmed: boolean) => {
     useOpenConfirmation.setState(null, true);
     confirmation.resolve(isConfirmed);
   };
   return (
-    <Modal transparent aria-label={confirmation.title} onRequestClose={() => close(false)}>
+    <Modal transparent aria-label={confirmation.title} onRequestClose={() => closeDialog(false)}>
       <View style={styles.backdrop}>
         <View testID="confirmation" style={styles.card}>
           <Text role="heading" variant="sheetTitle">
@@ -58,9 +58,9 @@ export function ConfirmationHost() {
           <Button
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? 'danger' : 'primary'}
-            onPress={() => close(true)}
+            onPress={() => closeDialog(true)}
           />
-          <Button label={confirmation.cancelLabel} variant="neutral" onPress={() => close(false)} />
+          <Button label={confirmation.cancelLabel} variant="neutral" onPress={() => closeDialog(false)} />
         </View>
       </View>
     </Modal>

@@ -53,7 +53,7 @@ function MarksMap() {
 
 const setFix = (position, ageMs = 0) =>
   act(async () => useFix.setState({ ...position, t: Date.now() - ageMs, accuracy: 5 }, true));
-const press = (label) => act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
+const pressControl = (label) => act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
 const listPins = () => screen.queryAllByTestId(/^mark-/).map((pin) => pin.props);
 const listPinPositions = () =>
   listPins().map(({ coordinate }) => ({ lat: coordinate.latitude, lng: coordinate.longitude }));
@@ -71,8 +71,8 @@ async function renderMap({ marks = [], symbols = [], trailState = null } = {}) {
 }
 
 async function dropMark(label) {
-  await press('Drop mark');
-  await press(label);
+  await pressControl('Drop mark');
+  await pressControl(label);
 }
 
 beforeEach(() => {
@@ -86,9 +86,9 @@ beforeEach(() => {
 describe('dropping without a signal', () => {
   test('places the mark where the user was at the first tap', async () => {
     await renderMap();
-    await press('Drop mark');
+    await pressControl('Drop mark');
     await setFix(createPosition(15));
-    await press('Check');
+    await pressControl('Check');
     expect(listPinPositions()).toEqual([ORIGIN]);
   });
 
@@ -110,9 +110,9 @@ describe('dropping without a signal', () => {
   test('a mark dropped while the cached fix is 46 m away is placed at the live fix', async () => {
     await renderMap();
     await setFix(ORIGIN, 15_000);
-    await press('Drop mark');
+    await pressControl('Drop mark');
     await setFix(createPosition(46));
-    await press('Check');
+    await pressControl('Check');
     expect(listPinPositions()).toEqual([createPosition(46)]);
   });
 
@@ -127,14 +127,14 @@ describe('dropping without a signal', () => {
   test('Undo takes the mark away', async () => {
     await renderMap();
     await dropMark('Check');
-    await press('Undo');
+    await pressControl('Undo');
     expect(listPins()).toEqual([]);
   });
 
   test('offers the latest symbol first', async () => {
     await renderMap();
     await dropMark('Drink stop');
-    await press('Drop mark');
+    await pressControl('Drop mark');
     expect(screen.getAllByTestId('symbol-tile')[0]).toHaveTextContent('Drink stop');
   });
 
@@ -142,10 +142,10 @@ describe('dropping without a signal', () => {
     await renderMap();
     await dropMark('Note or direction');
     fireEvent.changeText(screen.getByLabelText('Note'), 'Through the gap');
-    await press('west');
-    await press('Choose the symbol');
-    await press('Check');
-    await press('Check, pointing west');
+    await pressControl('west');
+    await pressControl('Choose the symbol');
+    await pressControl('Check');
+    await pressControl('Check, pointing west');
     expect(screen.getByText('Through the gap')).toBeOnTheScreen();
   });
 
@@ -159,7 +159,7 @@ describe('dropping without a signal', () => {
   test('a finish mark offers to stop tracking', async () => {
     await renderMap({ symbols: [buildSymbol('onInn')] });
     await dropMark('On Inn');
-    await press('Stop tracking');
+    await pressControl('Stop tracking');
     expect(stopTracking).toHaveBeenCalled();
   });
 });
@@ -169,14 +169,14 @@ describe('a mark on the map', () => {
 
   test('says how far away it is', async () => {
     await renderMap({ marks: [ownMark] });
-    await press('Check');
+    await pressControl('Check');
     expect(screen.getByText('120 m away')).toBeOnTheScreen();
   });
 
   test('is moved by its owner', async () => {
     await renderMap({ marks: [ownMark] });
-    await press('Check');
-    await press('Move');
+    await pressControl('Check');
+    await pressControl('Move');
     fireEvent.press(screen.getByTestId('native-map'), {
       nativeEvent: { coordinate: { latitude: 57.7, longitude: 11.9 } },
     });
@@ -185,14 +185,14 @@ describe('a mark on the map', () => {
 
   test('is deleted by its owner', async () => {
     await renderMap({ marks: [ownMark] });
-    await press('Check');
-    await press('Delete my mark');
+    await pressControl('Check');
+    await pressControl('Delete my mark');
     expect(listPins()).toEqual([]);
   });
 
   test('cannot be changed by another hasher', async () => {
     await renderMap({ marks: [{ ...ownMark, userId: 'other' }] });
-    await press('Check');
+    await pressControl('Check');
     expect(screen.getByText('Pack mark')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Move|Delete|Remove/)).toBeNull();
   });
@@ -200,9 +200,9 @@ describe('a mark on the map', () => {
   test('is hidden with its layer, unless it is a hazard', async () => {
     const hazard = buildMark({ ...createPosition(900), typeId: 'caution', meaning: 'hazard' });
     await renderMap({ marks: [ownMark, hazard], symbols: [buildSymbol('caution')] });
-    await press("Pack's marks");
+    await pressControl("Pack's marks");
     expect(listPinLabels()).toEqual(['Caution']);
-    await press("Pack's marks");
+    await pressControl("Pack's marks");
     expect(listPinLabels()).toEqual(['Caution', 'Check']);
   });
 });
@@ -210,7 +210,7 @@ describe('a mark on the map', () => {
 test('one tap calls on on from the check that the user has just left', async () => {
   await renderMap({ marks: [buildMark(ORIGIN)] });
   await setFix(createPosition(0, -90));
-  await press('Call on on, my way');
+  await pressControl('Call on on, my way');
   expect(listPinLabels()).toEqual(['Check, on on to the south']);
 });
 
@@ -223,6 +223,6 @@ test('the map shows how far it is to the drink stop', async () => {
 
 test('the chalk talk opens from the copy on disk', async () => {
   await renderMap({ symbols: [buildSymbol('fishHook')] });
-  await press('Chalk talk');
+  await pressControl('Chalk talk');
   expect(screen.getByText('Fish hook')).toBeOnTheScreen();
 });

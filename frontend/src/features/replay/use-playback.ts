@@ -37,10 +37,10 @@ export function usePlayback({ startAt, endAt }: TimeRange): Playback {
     return () => clearInterval(timer);
   }, [isPlaying, speed, endAt]);
 
-  function play(): void {
+  function startPlayback(): void {
     if (time >= endAt) setTime(startAt);
     setIsPaused(false);
   }
 
-  return { time, speed, isPlaying, setTime, setSpeed, play, pause: () => setIsPaused(true) };
+  return { time, speed, isPlaying, setTime, setSpeed, play: startPlayback, pause: () => setIsPaused(true) };
 }

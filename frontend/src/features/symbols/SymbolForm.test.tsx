@@ -22,7 +22,8 @@ const DIAGONAL = {
   ],
 };
 
-const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const pressControl = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 function drawLineTo(x, y) {
   const events = [
@@ -35,7 +36,7 @@ function drawLineTo(x, y) {
 }
 
 async function saveDesign() {
-  await press('Save symbol');
+  await pressControl('Save symbol');
   return callApi.mock.lastCall?.[1].design;
 }
 
@@ -53,27 +54,27 @@ test('a finger stroke is saved as points', async () => {
 test('undo removes only the last stroke', async () => {
   await drawLineTo(112, 112);
   await drawLineTo(200, 0);
-  await press('Undo stroke');
+  await pressControl('Undo stroke');
   expect((await saveDesign()).glyph).toEqual(DIAGONAL);
 });
 
 test('a cleared drawing is not saved', async () => {
   await drawLineTo(112, 112);
-  await press('Clear drawing');
+  await pressControl('Clear drawing');
   expect(await saveDesign()).toBeUndefined();
   expect(screen.getByText('Draw the symbol first.')).toBeOnTheScreen();
 });
 
 test('a drawing survives a look at the letters', async () => {
   await drawLineTo(112, 112);
-  await press('Letters', 'tab');
-  await press('Draw', 'tab');
+  await pressControl('Letters', 'tab');
+  await pressControl('Draw', 'tab');
   expect((await saveDesign()).glyph).toEqual(DIAGONAL);
 });
 
 test('the library suggests a meaning and keeps the typed name', async () => {
-  await press('Library', 'tab');
-  await press('Caution');
+  await pressControl('Library', 'tab');
+  await pressControl('Caution');
   expect(await saveDesign()).toMatchObject({ label: 'Slash', meaning: 'hazard' });
 });
 

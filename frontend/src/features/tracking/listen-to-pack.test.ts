@@ -7,7 +7,7 @@ import { listenToPackSource } from './listen-to-pack';
 /** The callbacks of the open listeners, by name. */
 let listeners, pack, fetchLastChunk, requestPublisher, stopListening;
 
-function register(name, listener) {
+function registerListener(name, listener) {
   listeners[name] = listener;
   return () => delete listeners[name];
 }
@@ -29,9 +29,10 @@ beforeEach(() => {
   requestPublisher = vi.fn();
   fetchLastChunk = vi.fn(async () => undefined);
   const source = {
-    listenToPackDocument: (onDocument, onDisconnect) => register('document', { onDocument, onDisconnect }),
-    listenToTrackers: (onTrackers) => register('trackers', onTrackers),
-    listenToChunks: (minEndAt, onChanges) => register('chunks', { minEndAt, onChanges }),
+    listenToPackDocument: (onDocument, onDisconnect) =>
+      registerListener('document', { onDocument, onDisconnect }),
+    listenToTrackers: (onTrackers) => registerListener('trackers', onTrackers),
+    listenToChunks: (minEndAt, onChanges) => registerListener('chunks', { minEndAt, onChanges }),
     fetchLastChunk,
     requestPublisher,
   };

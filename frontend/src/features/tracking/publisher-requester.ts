@@ -15,7 +15,7 @@ export function createPublisherRequester(sendRequest: () => void): PublisherRequ
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRequestTime = -Infinity;
 
-  function cancel(): void {
+  function cancelRequest(): void {
     clearTimeout(timer);
     timer = undefined;
   }
@@ -27,9 +27,9 @@ export function createPublisherRequester(sendRequest: () => void): PublisherRequ
   }
 
   return {
-    cancel,
+    cancel: cancelRequest,
     update(activeRunnerCount, isLeaseAvailable) {
-      if (!isLeaseAvailable || activeRunnerCount < LARGE_PACK_SIZE) return cancel();
+      if (!isLeaseAvailable || activeRunnerCount < LARGE_PACK_SIZE) return cancelRequest();
       if (Date.now() - lastRequestTime < MIN_REQUEST_INTERVAL_MS) return;
       timer ??= setTimeout(handleTimer, Math.random() * MAX_JITTER_MS_PER_RUNNER * activeRunnerCount);
     },

@@ -12,8 +12,8 @@ import {
 
 setUpHeadlessTests();
 
-const generate = (...legs) => generateFixes({ ...RUN.start, t: START_AT }, legs);
-const FIXES = generate({ seconds: 1_200, speedMps: 3 });
+const generateRun = (...legs) => generateFixes({ ...RUN.start, t: START_AT }, legs);
+const FIXES = generateRun({ seconds: 1_200, speedMps: 3 });
 const getLastChunk = () => [...server.chunksByPath.values()].at(-1);
 const expectDistance = (expectedM) => expect(Math.abs(getLastChunk().distanceM - expectedM)).toBeLessThan(30);
 
@@ -73,7 +73,7 @@ describe('stopping', () => {
   ])('happens by itself %s, with a notification', async (_name, legs, expectedBody) => {
     const app = await launchAndStart();
     locationSystem.isAppInForeground = false;
-    await app.deliverFixes(generate(...legs));
+    await app.deliverFixes(generateRun(...legs));
     expect(locationSystem.locationTasks.size).toBe(0);
     expect(app.notifications).toMatchObject([{ body: expect.stringMatching(expectedBody) }]);
   });

@@ -16,7 +16,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 setUpOfflineServices();
 
-const press = (text) => act(async () => fireEvent.press(screen.getByText(text)));
+const pressControl = (text) => act(async () => fireEvent.press(screen.getByText(text)));
 const readSharedGpx = () => readGpx(disk.get(shareAsync.mock.lastCall[0]).toString());
 
 /** Renders the rows for a member who has the whole trail and a 300 m track on disk. */
@@ -42,13 +42,13 @@ beforeEach(() => shareAsync.mockReset());
 describe('exporting', () => {
   test("shares the user's own track", async () => {
     await renderRows();
-    await press('Export my track');
+    await pressControl('Export my track');
     expect(getSegmentsLengthM(readSharedGpx().segments)).toBeCloseTo(300, 0);
   });
 
   test('shares the trail with its marks', async () => {
     await renderRows();
-    await press('Export the trail');
+    await pressControl('Export the trail');
     expect(readSharedGpx()).toMatchObject({
       name: 'Runners',
       waypoints: [{ name: 'Check', description: 'By the oak' }],
@@ -57,7 +57,7 @@ describe('exporting', () => {
 
   test('gives the share sheet a GPX extension and type', async () => {
     await renderRows();
-    await press('Export the trail');
+    await pressControl('Export the trail');
     expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.gpx$/), {
       mimeType: 'application/gpx+xml',
     });
@@ -67,7 +67,7 @@ describe('exporting', () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     shareAsync.mockRejectedValue(new Error('Another share request is being processed.'));
     await renderRows();
-    await press('Export my track');
+    await pressControl('Export my track');
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
   });
 });

@@ -24,7 +24,7 @@ jest.mock('@/components/ui/use-discard-guard', () => ({ useDiscardGuard: () => {
 
 setUpOfflineServices();
 
-const press = (label) => act(async () => fireEvent.press(screen.getByRole('button', { name: label })));
+const pressControl = (label) => act(async () => fireEvent.press(screen.getByRole('button', { name: label })));
 const pressMap = ({ lat, lng }) =>
   fireEvent.press(screen.getByTestId('native-map'), {
     nativeEvent: { coordinate: { latitude: lat, longitude: lng } },
@@ -39,7 +39,7 @@ async function renderScreen({ hareIds = [TEST_USER_ID], lines = [] } = {}) {
 
 function importFile(content) {
   disk.set(mockPickedUri, Buffer.from(content));
-  return press('Import GPX');
+  return pressControl('Import GPX');
 }
 
 test('someone who is no hare gets no tools', async () => {
@@ -50,11 +50,11 @@ test('someone who is no hare gets no tools', async () => {
 
 test('a drawn line is saved without the point that was undone', async () => {
   await renderScreen();
-  await press('Draw');
+  await pressControl('Draw');
   pressMap(LOOP[1]);
   pressMap(LOOP[2]);
-  await press('Undo');
-  await press('Save line');
+  await pressControl('Undo');
+  await pressControl('Save line');
   expect(screen.getByText('1.0 km · Yours')).toBeOnTheScreen();
 });
 
@@ -67,7 +67,7 @@ test("a co-hare's line shows its length and cannot be edited", async () => {
 test('a picked GPX file becomes a line', async () => {
   await renderScreen();
   await importFile(writeGpx('', [{ name: 'Square', segments: [LOOP] }], []));
-  await press('Add line');
+  await pressControl('Add line');
   expect(screen.getByTestId('trail-line')).toHaveTextContent(/Square4.0 km/);
 });
 

@@ -47,7 +47,7 @@ export function createLiveSource<T>({
       data,
       isStale: true,
       error,
-      retry: start,
+      retry: startListening,
     };
   }
 
@@ -56,13 +56,13 @@ export function createLiveSource<T>({
     subscribers.forEach((notify) => notify());
   }
 
-  function stop(): void {
+  function stopListening(): void {
     clearTimeout(resubscribeTimer);
     stopListener();
   }
 
-  function start(): void {
-    stop();
+  function startListening(): void {
+    stopListening();
     let hasSynced = false;
     stopListener = listen({
       onServerData(data) {
@@ -78,7 +78,7 @@ export function createLiveSource<T>({
         if (isAccessRevoked) cacheEntry?.remove();
         setState(createState(isAccessRevoked ? undefined : state.data, 'error', error));
         clearTimeout(resubscribeTimer);
-        resubscribeTimer = setTimeout(start, RESUBSCRIBE_DELAY_MS);
+        resubscribeTimer = setTimeout(startListening, RESUBSCRIBE_DELAY_MS);
       },
     });
   }
@@ -89,12 +89,12 @@ export function createLiveSource<T>({
       subscribers.add(onChange);
       if (subscribers.size === 1) {
         onActive?.();
-        start();
+        startListening();
       }
       return () => {
         subscribers.delete(onChange);
         if (subscribers.size > 0) return;
-        stop();
+        stopListening();
         onIdle?.();
       };
     },

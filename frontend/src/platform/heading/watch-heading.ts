@@ -49,7 +49,7 @@ async function watchSensorHeading(onHeading: HeadingListener): Subscription {
   return { remove: () => subscriptions.forEach((subscription) => subscription.remove()) };
 }
 
-function unsubscribe(subscription: Subscription | null): void {
+function removeSubscription(subscription: Subscription | null): void {
   void subscription?.then((active) => active?.remove());
 }
 
@@ -62,7 +62,7 @@ export function watchHeading(onHeading: HeadingListener): () => void {
 
   function stopFallback(): void {
     clearTimeout(fallbackTimer);
-    unsubscribe(sensorSubscription);
+    removeSubscription(sensorSubscription);
     sensorSubscription = null;
   }
 
@@ -72,6 +72,6 @@ export function watchHeading(onHeading: HeadingListener): () => void {
   });
   return () => {
     stopFallback();
-    unsubscribe(systemSubscription);
+    removeSubscription(systemSubscription);
   };
 }

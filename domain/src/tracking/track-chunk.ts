@@ -13,7 +13,6 @@ export const runnerTelemetrySchema = z.object({
   /** `finished` means that the runner is in. A track that is cut off out on trail never gets it. */
   activity: z.enum(['moving', 'standing', 'finished']),
 });
-export type RunnerTelemetry = z.infer<typeof runnerTelemetrySchema>;
 
 /**
  * `runs/{run}/trackPoints/{userId}_{launchId}_{sequence}`: up to two minutes of one runner's points.

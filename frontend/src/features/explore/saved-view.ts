@@ -16,7 +16,6 @@ const searchSchema = z.object({
   filters: filtersSchema,
   mode: z.enum(RESULT_MODES),
 });
-export type ExploreSearch = z.infer<typeof searchSchema>;
 
 const savedViewSchema = z.object({
   search: searchSchema,

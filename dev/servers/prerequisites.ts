@@ -1,6 +1,10 @@
 import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import which from 'which';
 import { type Environment, SetupError } from './environment';
+
+const PORT_RELEASE_TIMEOUT_MS = 15_000;
+const POLL_INTERVAL_MS = 100;
 
 const REQUIRED_PROGRAMS = {
   java: 'Install Java 17 or later; the Firestore emulator needs it.',
@@ -12,6 +16,14 @@ function isPortFree(host: string, port: number): Promise<boolean> {
     const server = createServer().once('error', () => resolve(false));
     server.listen(port, host, () => server.close(() => resolve(true)));
   });
+}
+
+/** A killed process keeps its ports until the system has freed its memory. */
+export async function waitForPortRelease({ host, ports }: Environment): Promise<void> {
+  const deadline = Date.now() + PORT_RELEASE_TIMEOUT_MS;
+  for (const port of Object.values(ports)) {
+    while (!(await isPortFree(host, port)) && Date.now() < deadline) await sleep(POLL_INTERVAL_MS);
+  }
 }
 
 export async function checkPrerequisites({ host, ports }: Environment): Promise<void> {

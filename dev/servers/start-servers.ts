@@ -8,7 +8,7 @@ import { startEmulators, waitForEmulators } from './emulators';
 import { type Environment, ROOT_DIRECTORY } from './environment';
 import { exportHostedPages } from './hosted-pages';
 import { startNotificationRelay } from './notification-relay';
-import { checkPrerequisites } from './prerequisites';
+import { checkPrerequisites, waitForPortRelease } from './prerequisites';
 import { compileWebBundle, serveExportedApp, startDevServer } from './web-app';
 
 export interface ServerOptions {
@@ -65,7 +65,12 @@ export async function startServers(
   mkdirSync(environment.workDirectory, { recursive: true });
 
   const stopFunctions: StopFunction[] = [];
-  const stopServers = async () => void (await Promise.all(stopFunctions.map((stop) => stop())));
+
+  async function stopServers(): Promise<void> {
+    await Promise.all(stopFunctions.map((stop) => stop()));
+    await waitForPortRelease(environment);
+  }
+
   const results = await Promise.allSettled([
     startBackend(environment, options, stopFunctions),
     startApp(environment, options, stopFunctions),

@@ -1,19 +1,9 @@
-import { type Bounds, containsPosition, getBounds } from '../geo/bounds';
+import { type Bounds, containsPosition, getBounds, getCircleBounds } from '../geo/bounds';
 import type { Position } from '../geo/position';
-import { getDestination } from '../geo/sphere';
 import { findNearest } from './results';
 
 const DEFAULT_RADIUS_M = 30_000;
 export const NEAREST_RESULT_COUNT = 3;
-
-function listCompassPoints(center: Position, radiusM: number): Position[] {
-  return [0, 90, 180, 270].map((bearing) => getDestination(center, bearing, radiusM));
-}
-
-export function getCircleBounds(center: Position, radiusM: number): Bounds {
-  const { lat, lng } = center;
-  return getBounds(listCompassPoints(center, radiusM)) ?? { south: lat, west: lng, north: lat, east: lng };
-}
 
 type Area = Position & { bounds?: Bounds | null };
 

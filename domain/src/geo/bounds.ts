@@ -1,5 +1,5 @@
 import type { Position } from './position';
-import { wrapLongitude } from './sphere';
+import { getDestination, wrapLongitude } from './sphere';
 
 /** `west` is greater than `east` when the bounds cross the antimeridian. */
 export interface Bounds {
@@ -46,4 +46,13 @@ export function getBoundsCenter(bounds: Bounds): Position {
 export function containsPosition({ south, west, north, east }: Bounds, { lat, lng }: Position): boolean {
   const containsLng = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return containsLng && lat >= south && lat <= north;
+}
+
+function listCompassPoints(center: Position, radiusM: number): Position[] {
+  return [0, 90, 180, 270].map((bearing) => getDestination(center, bearing, radiusM));
+}
+
+export function getCircleBounds(center: Position, radiusM: number): Bounds {
+  const { lat, lng } = center;
+  return getBounds(listCompassPoints(center, radiusM)) ?? { south: lat, west: lng, north: lat, east: lng };
 }

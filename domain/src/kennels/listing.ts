@@ -3,14 +3,12 @@ import type { Endpoint } from '../api';
 import { positionSchema } from '../geo/position';
 import { idSchema } from '../ids';
 import { isCountryCode } from '../places/countries';
+import { createTextSchema } from '../text/text-schema';
 import { kennelSchema } from './kennel';
 
 export const MAX_NEW_KENNELS_PER_DAY = 3;
 export const CITY_MAX_LENGTH = 80;
 const FIRST_HASH_YEAR = 1938;
-
-const createTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength, `Keep it to ${maxLength} characters.`);
 
 const websiteSchema = createTextSchema(300)
   .overwrite((text) => (text === '' || /^[a-z]+:/i.test(text) ? text : `https://${text}`))

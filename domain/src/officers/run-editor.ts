@@ -8,6 +8,7 @@ import { minorAmountSchema } from '../money/currency';
 import { createAmountInputSchema } from '../payments/amount-input';
 import type { Run } from '../runs/run';
 import { getTimestamp, getWallClock } from '../time/zoned-time';
+import { createTextSchema } from '../text/text-schema';
 
 export const MAX_HARES_PER_RUN = 20;
 const TITLE_MAX_LENGTH = 100;
@@ -15,9 +16,6 @@ const START_NAME_MAX_LENGTH = 120;
 const DESCRIPTION_MAX_LENGTH = 4_000;
 const MAX_RUN_NUMBER = 999_999;
 const RUN_NUMBER_MESSAGE = 'Enter a whole number above zero, or leave it empty.';
-
-const createTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength, `Keep it to ${maxLength} characters.`);
 
 export const runDateSchema = z.iso.date('Pick a date.').regex(/^(19|20)/, 'Pick a year from 1900 to 2099.');
 

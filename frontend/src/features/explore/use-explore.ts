@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@packhorn/domain/constants';
 import type { DirectoryEntry } from '@packhorn/domain/directory/entry';
 import type { Filters } from '@packhorn/domain/explore/filters';
-import { getCircleBounds, getPlaceViewBounds } from '@packhorn/domain/explore/place-view';
+import { getPlaceViewBounds } from '@packhorn/domain/explore/place-view';
 import { listResults, type ResultMode } from '@packhorn/domain/explore/results';
+import { getCircleBounds } from '@packhorn/domain/geo/bounds';
 import type { Position } from '@packhorn/domain/geo/position';
 import type { Place } from '@packhorn/domain/places/place';
 import type { Fix } from '@packhorn/domain/tracking/track-point';

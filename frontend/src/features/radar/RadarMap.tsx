@@ -1,4 +1,4 @@
-import type { Bounds } from '@packhorn/domain/geo/bounds';
+import { getCircleBounds } from '@packhorn/domain/geo/bounds';
 import type { Position } from '@packhorn/domain/geo/position';
 import { getDestination } from '@packhorn/domain/geo/sphere';
 import { type ReactNode, useMemo } from 'react';
@@ -27,15 +27,6 @@ interface Props {
   onViewportChange: (viewport: Viewport) => void;
   /** Shown between the map and the choice of orientation. */
   caption: ReactNode;
-}
-
-function getCircleBounds(center: Position, radiusM: number): Bounds {
-  return {
-    north: getDestination(center, 0, radiusM).lat,
-    east: getDestination(center, 90, radiusM).lng,
-    south: getDestination(center, 180, radiusM).lat,
-    west: getDestination(center, 270, radiusM).lng,
-  };
 }
 
 function createFacingLayer(origin: Position, headingDeg: number, lengthM: number): MapLayer {
